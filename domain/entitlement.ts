@@ -1,0 +1,5 @@
+export interface StoreEntitlement {
+  plus: boolean;
+  source: 'subscription' | 'licence' | null;
+  expiresAt: string | null;
+}
