@@ -1,0 +1,9 @@
+import { createContext, use } from 'react';
+
+import { lightPalette, type Palette } from '@/theme/palette';
+
+export const PaletteContext = createContext<Palette>(lightPalette);
+
+export function usePalette(): Palette {
+  return use(PaletteContext);
+}

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { createRequiredNameSchema, optionalNameSchema } from './text';
+
+export interface SchoolClass {
+  id: string;
+  name: string;
+  grade: string | null;
+  schoolYear: string;
+  createdAt: string;
+  archived: boolean;
+}
+
+export const classInputSchema = z.object({
+  name: createRequiredNameSchema('Enter a class name.'),
+  grade: optionalNameSchema,
+  schoolYear: createRequiredNameSchema('Enter a school year.'),
+});
+
+export type ClassInput = z.output<typeof classInputSchema>;
+
+/** Prefixes a bare number with "Grade". Any other grade stays as typed. */
+export function formatGrade(grade: string | null): string | null {
+  return grade !== null && /^\d+$/.test(grade) ? `Grade ${grade}` : grade;
+}

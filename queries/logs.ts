@@ -1,0 +1,29 @@
+import { useServices } from '@/contexts/services';
+import {
+  createLogs,
+  deleteLogs,
+  updateLogs,
+  type LogChanges,
+  type LogInput,
+} from '@/database/logs';
+import type { BehaviourLog } from '@/domain/behaviourLog';
+
+import { useDatabaseMutation, type Mutation } from './useDatabaseMutation';
+
+export function useCreateLogs(): Mutation<LogInput, BehaviourLog[]> {
+  const services = useServices();
+  return useDatabaseMutation(['logs'], (transaction, input) =>
+    createLogs(transaction, services, input),
+  );
+}
+
+export function useUpdateLogs(): Mutation<{ logIds: string[]; changes: LogChanges }> {
+  const services = useServices();
+  return useDatabaseMutation(['logs'], (transaction, { logIds, changes }) =>
+    updateLogs(transaction, services, logIds, changes),
+  );
+}
+
+export function useDeleteLogs(): Mutation<string[]> {
+  return useDatabaseMutation(['logs'], deleteLogs);
+}
