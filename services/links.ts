@@ -9,9 +9,13 @@ export const links: Links = {
   async openRating() {
     // The store page is preferred because the system may ignore a request for its prompt.
     const url = storeUrl();
-    if (url) await Linking.openURL(url);
-    else if (await isAvailableAsync()) await requestReview();
-    else return 'unavailable';
-    return 'opened';
+    if (!url && !(await isAvailableAsync())) return 'unavailable';
+    try {
+      await (url ? Linking.openURL(url) : requestReview());
+      return 'opened';
+    } catch {
+      // Google Play rejects the request when it is offline or did not install the app.
+      return 'unavailable';
+    }
   },
 };

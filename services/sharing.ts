@@ -42,7 +42,7 @@ export const sharing: Sharing = {
     try {
       destination.write(bytes);
     } catch (error) {
-      destination.delete();
+      if (destination.exists) destination.delete();
       throw error;
     }
     return 'saved';
