@@ -1,3 +1,5 @@
+import { createContext } from 'react';
+
 import { createRequiredContext } from './createRequiredContext';
 
 export interface ToastAction {
@@ -13,7 +15,10 @@ export interface Toast {
   actions?: ToastAction[];
 }
 
-/** Replaces the visible toast. */
-export type ShowToast = (toast: Toast) => void;
+/** Replaces the visible toast. Null hides it. */
+export type ShowToast = (toast: Toast | null) => void;
 
-export const [ToastContext, useShowToast] = createRequiredContext<ShowToast>('ToastContext');
+export const [ShowToastContext, useShowToast] = createRequiredContext<ShowToast>('ShowToastContext');
+
+/** Separate from `ShowToastContext`, so that a toast does not re-render the screen that shows it. */
+export const VisibleToastContext = createContext<Toast | null>(null);

@@ -15,7 +15,9 @@ export const lightPalette = {
   premium: '#855400',
   premiumContainer: '#FCEFD0',
   scrim: '#00000080',
+  shadow: '#1B1D2233',
   switchThumb: '#FFFFFF',
+  switchTrack: '#8A8F99',
 };
 
 export type Palette = typeof lightPalette;
@@ -37,5 +39,7 @@ export const darkPalette: Palette = {
   premium: '#F5C451',
   premiumContainer: '#382D12',
   scrim: '#000000A6',
+  shadow: '#00000099',
   switchThumb: '#F6F7F9',
+  switchTrack: '#666B76',
 };

@@ -1,0 +1,6 @@
+export type BackupRoutes = {
+  Backup: undefined;
+  Restore: undefined;
+};
+
+export const backupScreens = <></>;

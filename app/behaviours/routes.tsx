@@ -1,0 +1,5 @@
+export type BehaviourRoutes = {
+  BehaviourLibrary: undefined;
+};
+
+export const behaviourScreens = <></>;

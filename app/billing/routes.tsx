@@ -1,0 +1,6 @@
+export type BillingRoutes = {
+  Paywall: undefined;
+  RedeemLicence: undefined;
+};
+
+export const billingScreens = <></>;

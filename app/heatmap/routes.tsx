@@ -1,0 +1,5 @@
+export type HeatmapRoutes = {
+  Heatmap: { classId: string; studentId?: string };
+};
+
+export const heatmapScreens = <></>;

@@ -1,0 +1,6 @@
+export type HistoryRoutes = {
+  RecentLogs: undefined;
+  LogEdit: { logId: string };
+};
+
+export const historyScreens = <></>;

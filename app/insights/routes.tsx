@@ -1,0 +1,6 @@
+export type InsightRoutes = {
+  StudentDetail: { studentId: string };
+  ClassSummary: { classId: string };
+};
+
+export const insightScreens = <></>;

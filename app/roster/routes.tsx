@@ -1,0 +1,5 @@
+export type RosterRoutes = {
+  AddStudents: { classId: string };
+};
+
+export const rosterScreens = <></>;

@@ -1,0 +1,6 @@
+export type SettingsRoutes = {
+  Settings: undefined;
+  TermDates: undefined;
+};
+
+export const settingsScreens = <></>;

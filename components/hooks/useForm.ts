@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import type { z } from 'zod';
+
+export interface TextFieldBinding {
+  value: string;
+  error: string | undefined;
+  onChangeText(text: string): void;
+}
+
+export interface Form<Values, Output> {
+  values: Values;
+  isDirty: boolean;
+  /** Returns the props that connect a `TextField` to the field `name`. */
+  bindField(name: keyof Values): TextFieldBinding;
+  /** Returns the parsed values, or null after showing each field's error. */
+  validate(): Output | null;
+  reset(): void;
+}
+
+/** Holds a form's text fields. Errors show from the first `validate` call and then follow edits. */
+export function useForm<Values extends Record<string, string>, Output>(
+  schema: z.ZodType<Output>,
+  initialValues: Values,
+): Form<Values, Output> {
+  const [values, setValues] = useState(initialValues);
+  const [showsErrors, setShowsErrors] = useState(false);
+  const result = schema.safeParse(values);
+  const issues = showsErrors ? (result.error?.issues ?? []) : [];
+
+  return {
+    values,
+    isDirty: Object.keys(values).some((name) => values[name] !== initialValues[name]),
+    bindField: (name) => ({
+      value: values[name],
+      error: issues.find((issue) => issue.path[0] === name)?.message,
+      onChangeText: (text) => setValues((current) => ({ ...current, [name]: text })),
+    }),
+    validate: () => {
+      setShowsErrors(true);
+      return result.success ? result.data : null;
+    },
+    reset: () => {
+      setValues(initialValues);
+      setShowsErrors(false);
+    },
+  };
+}
