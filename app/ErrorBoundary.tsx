@@ -18,7 +18,10 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
   render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
     return (
-      <FailureScreen title="Something went wrong" message="Everything you saved is still on this phone.">
+      <FailureScreen
+        title="Something went wrong"
+        message="Everything you saved is still on this phone."
+      >
         <Button label="Back to my classes" onPress={() => this.setState({ hasError: false })} />
       </FailureScreen>
     );

@@ -28,7 +28,11 @@ export function Navigator(): ReactNode {
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: palette.background } };
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator initialRouteName="Home" screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+      <Stack.Navigator
+        initialRouteName="Home"
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderScreenLayout}
+      >
         {classScreens}
         {rosterScreens}
         {logScreens}

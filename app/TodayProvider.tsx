@@ -16,7 +16,10 @@ export function TodayProvider({ children }: { children: ReactNode }): ReactNode 
       const now = clock.getNow();
       setToday(toCalendarDate(now));
       clearTimeout(midnightTimer);
-      midnightTimer = setTimeout(updateToday, differenceInMilliseconds(startOfDay(addDays(now, 1)), now));
+      midnightTimer = setTimeout(
+        updateToday,
+        differenceInMilliseconds(startOfDay(addDays(now, 1)), now),
+      );
     }
 
     updateToday();

@@ -1,4 +1,8 @@
-import { createNativeStackNavigator, type NativeStackNavigationOptions, type NativeStackScreenProps } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 
 import type { BackupRoutes } from './backup/routes';
 import type { BehaviourRoutes } from './behaviours/routes';
@@ -12,7 +16,17 @@ import type { ReportRoutes } from './reports/routes';
 import type { RosterRoutes } from './roster/routes';
 import type { SettingsRoutes } from './settings/routes';
 
-type Routes = BackupRoutes & BehaviourRoutes & BillingRoutes & ClassRoutes & HeatmapRoutes & HistoryRoutes & InsightRoutes & LogRoutes & ReportRoutes & RosterRoutes & SettingsRoutes;
+type Routes = BackupRoutes &
+  BehaviourRoutes &
+  BillingRoutes &
+  ClassRoutes &
+  HeatmapRoutes &
+  HistoryRoutes &
+  InsightRoutes &
+  LogRoutes &
+  ReportRoutes &
+  RosterRoutes &
+  SettingsRoutes;
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 

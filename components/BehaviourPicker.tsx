@@ -2,7 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { usePalette } from '@/contexts/palette';
-import { getLoggableBehaviours, type BehaviourType, type CategoryWithBehaviours } from '@/domain/behaviour';
+import {
+  getLoggableBehaviours,
+  type BehaviourType,
+  type CategoryWithBehaviours,
+} from '@/domain/behaviour';
 import { POLARITIES, POLARITY_LABELS, type Polarity } from '@/domain/polarity';
 import { radius, spacing } from '@/theme/metrics';
 
@@ -22,8 +26,20 @@ interface PolarityToggleProps {
 }
 
 export function PolarityToggle({ value, onChange }: PolarityToggleProps): ReactNode {
-  const segments = POLARITIES.map((polarity) => ({ value: polarity, label: POLARITY_LABELS[polarity], icon: POLARITY_ICONS[polarity], fill: polarity }));
-  return <SegmentedControl label="Kind of behaviour" segments={segments} value={value} onChange={onChange} />;
+  const segments = POLARITIES.map((polarity) => ({
+    value: polarity,
+    label: POLARITY_LABELS[polarity],
+    icon: POLARITY_ICONS[polarity],
+    fill: polarity,
+  }));
+  return (
+    <SegmentedControl
+      label="Kind of behaviour"
+      segments={segments}
+      value={value}
+      onChange={onChange}
+    />
+  );
 }
 
 interface BehaviourButtonProps {
@@ -47,7 +63,9 @@ function BehaviourButton({ behaviour, isSelected, onPress }: BehaviourButtonProp
         style={[styles.button, { backgroundColor: palette[isSelected ? content : container] }]}
       >
         <Icon name={POLARITY_ICONS[behaviour.polarity]} color={color} size={18} />
-        <Typography variant="secondaryStrong" color={color} style={styles.name}>{behaviour.name}</Typography>
+        <Typography variant="secondaryStrong" color={color} style={styles.name}>
+          {behaviour.name}
+        </Typography>
         {isSelected && <Icon name="checkmark" color={color} size={18} />}
       </Touchable>
     </View>
@@ -63,7 +81,12 @@ interface BehaviourPickerProps {
   onPress(behaviour: BehaviourType): void;
 }
 
-export function BehaviourPicker({ library, polarity, selectedId, onPress }: BehaviourPickerProps): ReactNode {
+export function BehaviourPicker({
+  library,
+  polarity,
+  selectedId,
+  onPress,
+}: BehaviourPickerProps): ReactNode {
   const categories = getLoggableBehaviours(library, polarity);
   if (categories.length === 0) {
     return (
@@ -77,7 +100,12 @@ export function BehaviourPicker({ library, polarity, selectedId, onPress }: Beha
       <SectionLabel>{category.name}</SectionLabel>
       <View style={styles.grid}>
         {category.behaviours.map((behaviour) => (
-          <BehaviourButton key={behaviour.id} behaviour={behaviour} isSelected={selectedId === undefined ? undefined : behaviour.id === selectedId} onPress={() => onPress(behaviour)} />
+          <BehaviourButton
+            key={behaviour.id}
+            behaviour={behaviour}
+            isSelected={selectedId === undefined ? undefined : behaviour.id === selectedId}
+            onPress={() => onPress(behaviour)}
+          />
         ))}
       </View>
     </View>
@@ -90,6 +118,15 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { width: '50%', padding: spacing.xs },
   fullWidthCell: { width: '100%' },
-  button: { flexGrow: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: radius.control },
+  button: {
+    flexGrow: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.control,
+  },
   name: { flex: 1 },
 });

@@ -13,6 +13,12 @@ export function NoteField({ label = 'Note', hint, ...props }: NoteFieldProps): R
   const characterCount = countCharacters(props.value);
   const counter = `${formatNumber(characterCount)} of ${formatNumber(MAX_NOTE_LENGTH)} characters`;
   return (
-    <TextField multiline placeholder="Type or dictate a note" {...props} label={label} hint={characterCount > COUNTER_THRESHOLD ? counter : hint} />
+    <TextField
+      multiline
+      placeholder="Type or dictate a note"
+      {...props}
+      label={label}
+      hint={characterCount > COUNTER_THRESHOLD ? counter : hint}
+    />
   );
 }

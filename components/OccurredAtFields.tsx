@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { useToday } from '@/contexts/today';
-import { combineDateAndTime, getCalendarDate, getTimeOfDay, type WallClock } from '@/domain/wallClock';
+import {
+  combineDateAndTime,
+  getCalendarDate,
+  getTimeOfDay,
+  type WallClock,
+} from '@/domain/wallClock';
 
 import { DateTimeField } from './ui/DateTimeField';
 
@@ -17,8 +22,20 @@ export function OccurredAtFields({ value, error, onChange }: OccurredAtFieldsPro
   const time = getTimeOfDay(value);
   return (
     <>
-      <DateTimeField mode="date" label="Date" value={date} maximumDate={date > today ? date : today} onChange={(newDate) => onChange(combineDateAndTime(newDate, time))} />
-      <DateTimeField mode="time" label="Time" value={time} error={error} onChange={(newTime) => onChange(combineDateAndTime(date, newTime))} />
+      <DateTimeField
+        mode="date"
+        label="Date"
+        value={date}
+        maximumDate={date > today ? date : today}
+        onChange={(newDate) => onChange(combineDateAndTime(newDate, time))}
+      />
+      <DateTimeField
+        mode="time"
+        label="Time"
+        value={time}
+        error={error}
+        onChange={(newTime) => onChange(combineDateAndTime(date, newTime))}
+      />
     </>
   );
 }

@@ -32,7 +32,12 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
   const palette = usePalette();
   if (query.isError) {
     return (
-      <StateMessage icon="alert-circle-outline" tone="negative" title="Couldn’t load this" message="Nothing has been lost. Your records are still on this phone.">
+      <StateMessage
+        icon="alert-circle-outline"
+        tone="negative"
+        title="Couldn’t load this"
+        message="Nothing has been lost. Your records are still on this phone."
+      >
         <Button label="Retry" onPress={query.refetch} />
       </StateMessage>
     );
@@ -47,7 +52,11 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
   if (query.data === null) {
     return (
       <DelayedPlaceholder>
-        <StateMessage icon="trash-outline" title="This was deleted" message="Go back to carry on." />
+        <StateMessage
+          icon="trash-outline"
+          title="This was deleted"
+          message="Go back to carry on."
+        />
       </DelayedPlaceholder>
     );
   }
@@ -61,8 +70,13 @@ interface QueryScreenProps<Data> extends QueryViewProps<Data> {
 }
 
 /** A `QueryView` whose `children` render their own `Screen`. */
-export function QueryScreen<Data>({ query, children, ...header }: QueryScreenProps<Data>): ReactNode {
-  if (!query.isError && query.data !== undefined && query.data !== null) return children(query.data);
+export function QueryScreen<Data>({
+  query,
+  children,
+  ...header
+}: QueryScreenProps<Data>): ReactNode {
+  if (!query.isError && query.data !== undefined && query.data !== null)
+    return children(query.data);
   return (
     <Screen {...header}>
       <QueryView query={query}>{children}</QueryView>

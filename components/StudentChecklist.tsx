@@ -14,7 +14,11 @@ interface StudentChecklistProps {
   onChange(selectedIds: string[]): void;
 }
 
-export function StudentChecklist({ students, selectedIds, onChange }: StudentChecklistProps): ReactNode {
+export function StudentChecklist({
+  students,
+  selectedIds,
+  onChange,
+}: StudentChecklistProps): ReactNode {
   const selectedIdSet = new Set(selectedIds);
   return (
     <View>
@@ -22,7 +26,12 @@ export function StudentChecklist({ students, selectedIds, onChange }: StudentChe
         <Typography variant="secondaryStrong" color="textSecondary" style={styles.count}>
           {selectedIds.length} of {students.length}
         </Typography>
-        <Button label="Select all" variant="plain" isCompact onPress={() => onChange(students.map(({ id }) => id))} />
+        <Button
+          label="Select all"
+          variant="plain"
+          isCompact
+          onPress={() => onChange(students.map(({ id }) => id))}
+        />
         <Button label="Select none" variant="plain" isCompact onPress={() => onChange([])} />
       </View>
       <RowGroup>
@@ -32,7 +41,13 @@ export function StudentChecklist({ students, selectedIds, onChange }: StudentChe
             title={formatStudentName(student)}
             value={student.archived ? 'Has left' : undefined}
             isChecked={selectedIdSet.has(student.id)}
-            onChange={(isChecked) => onChange(isChecked ? [...selectedIds, student.id] : selectedIds.filter((id) => id !== student.id))}
+            onChange={(isChecked) =>
+              onChange(
+                isChecked
+                  ? [...selectedIds, student.id]
+                  : selectedIds.filter((id) => id !== student.id),
+              )
+            }
           />
         ))}
       </RowGroup>

@@ -18,7 +18,8 @@ export interface Toast {
 /** Replaces the visible toast. Null hides it. */
 export type ShowToast = (toast: Toast | null) => void;
 
-export const [ShowToastContext, useShowToast] = createRequiredContext<ShowToast>('ShowToastContext');
+export const [ShowToastContext, useShowToast] =
+  createRequiredContext<ShowToast>('ShowToastContext');
 
 /** Separate from `ShowToastContext`, so that a toast does not re-render the screen that shows it. */
 export const VisibleToastContext = createContext<Toast | null>(null);

@@ -22,6 +22,7 @@ export type BoardStudent = Student & PolarityCounts;
 export interface ClassBoard {
   schoolClass: SchoolClass;
   students: BoardStudent[];
+  formerStudents: Student[];
 }
 
 const JOIN_TODAY_LOGS_SQL = `
@@ -77,5 +78,9 @@ export async function findClassBoard(
      GROUP BY students.id`,
     [...(await getTodayBounds(executor, now)), classId],
   );
-  return { schoolClass, students: mergeById(students, countRows) };
+  return {
+    schoolClass,
+    students: mergeById(students, countRows),
+    formerStudents: students.filter(({ archived }) => archived),
+  };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createRequiredNameSchema, optionalNameSchema } from './text';
+import { createRequiredNameSchema, joinDetails, optionalNameSchema } from './text';
 
 export interface SchoolClass {
   id: string;
@@ -22,4 +22,9 @@ export type ClassInput = z.output<typeof classInputSchema>;
 /** Prefixes a bare number with "Grade". Any other grade stays as typed. */
 export function formatGrade(grade: string | null): string | null {
   return grade !== null && /^\d+$/.test(grade) ? `Grade ${grade}` : grade;
+}
+
+/** Formats what a student inherits from the class: "7B Science · Grade 7 · 2026–27". */
+export function formatClassDetails({ name, grade, schoolYear }: SchoolClass): string {
+  return joinDetails([name, formatGrade(grade), schoolYear]);
 }

@@ -11,7 +11,9 @@ export function Badge({ label, tone }: { label: string; tone: Tone }): ReactNode
   const { content, container } = TONES[tone];
   return (
     <View style={[styles.badge, { backgroundColor: usePalette()[container] }]}>
-      <Typography variant="captionStrong" color={content} isNumeric>{label}</Typography>
+      <Typography variant="captionStrong" color={content} isNumeric>
+        {label}
+      </Typography>
     </View>
   );
 }

@@ -28,7 +28,16 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, isCompact, isBusy, disabled, style }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isCompact,
+  isBusy,
+  disabled,
+  style,
+}: ButtonProps): ReactNode {
   const palette = usePalette();
   const { content, container } = VARIANTS[variant];
   return (
@@ -37,11 +46,21 @@ export function Button({ label, onPress, variant = 'primary', icon, isCompact, i
       onPress={() => onPress()}
       disabled={disabled || isBusy}
       aria-busy={isBusy}
-      style={[styles.button, isCompact && styles.compact, container && { backgroundColor: palette[container] }, style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        container && { backgroundColor: palette[container] },
+        style,
+      ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={palette[content]} />}
       {icon && !isBusy && <Icon name={icon} color={content} size={20} />}
-      <Typography variant={isCompact ? 'secondaryStrong' : 'bodyStrong'} color={content} isCentered style={styles.label}>
+      <Typography
+        variant={isCompact ? 'secondaryStrong' : 'bodyStrong'}
+        color={content}
+        isCentered
+        style={styles.label}
+      >
         {label}
       </Typography>
     </Touchable>
@@ -50,8 +69,14 @@ export function Button({ label, onPress, variant = 'primary', icon, isCompact, i
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 52, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm,
-    paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderRadius: radius.control,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
   },
   compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.md },
   label: { flexShrink: 1 },

@@ -18,7 +18,9 @@ export function Card({ title, accessory, style, children, ...props }: CardProps)
     <View {...props} style={[styles.card, style]}>
       {title !== undefined && (
         <View style={styles.header}>
-          <Typography role="heading" variant="bodyStrong">{title}</Typography>
+          <Typography role="heading" variant="bodyStrong">
+            {title}
+          </Typography>
           {accessory}
         </View>
       )}
@@ -28,6 +30,17 @@ export function Card({ title, accessory, style, children, ...props }: CardProps)
 }
 
 const useStyles = createStyles((palette) => ({
-  card: { gap: spacing.md, padding: spacing.lg, borderRadius: radius.card, backgroundColor: palette.surface },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+  card: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: palette.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
 }));

@@ -20,17 +20,38 @@ interface ChipProps {
 export function Chip({ label, onPress, icon, isSelected, style }: ChipProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable label={label} role={isSelected === undefined ? 'button' : 'radio'} aria-checked={isSelected} onPress={() => onPress()} style={[styles.chip, isSelected && styles.selected, style]}>
+    <Touchable
+      label={label}
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={[styles.chip, isSelected && styles.selected, style]}
+    >
       {icon && <Icon name={icon} color={isSelected ? 'onPrimary' : 'primary'} size={18} />}
-      <Typography variant="secondaryStrong" color={isSelected ? 'onPrimary' : 'text'} numberOfLines={1} style={styles.label}>{label}</Typography>
+      <Typography
+        variant="secondaryStrong"
+        color={isSelected ? 'onPrimary' : 'text'}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {label}
+      </Typography>
     </Touchable>
   );
 }
 
 const useStyles = createStyles((palette) => ({
   chip: {
-    maxWidth: '100%', flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, paddingHorizontal: spacing.md,
-    borderRadius: radius.control, borderWidth: 1, borderColor: palette.outline, backgroundColor: palette.surface,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.surface,
   },
   selected: { borderColor: palette.primary, backgroundColor: palette.primary },
   label: { flexShrink: 1 },

@@ -25,7 +25,13 @@ function formatValue(mode: 'date' | 'time', value: string | null): string {
 }
 
 /** Give it the full row: on iOS the picker expands inline under the field. */
-export function DateTimeField({ mode, value, maximumDate, onChange, ...text }: DateTimeFieldProps): ReactNode {
+export function DateTimeField({
+  mode,
+  value,
+  maximumDate,
+  onChange,
+  ...text
+}: DateTimeFieldProps): ReactNode {
   const { DateTimePicker } = useServices();
   const today = useToday();
   const fieldStyles = useFieldStyles();
@@ -45,13 +51,27 @@ export function DateTimeField({ mode, value, maximumDate, onChange, ...text }: D
         label={`${text.label}, ${valueText}`}
         aria-expanded={isOpen}
         onPress={togglePicker}
-        style={[fieldStyles.control, styles.control, isOpen && fieldStyles.focused, !!text.error && fieldStyles.invalid]}
+        style={[
+          fieldStyles.control,
+          styles.control,
+          isOpen && fieldStyles.focused,
+          !!text.error && fieldStyles.invalid,
+        ]}
       >
-        <Typography color={value === null ? 'textSecondary' : 'text'} style={styles.value}>{valueText}</Typography>
+        <Typography color={value === null ? 'textSecondary' : 'text'} style={styles.value}>
+          {valueText}
+        </Typography>
         <Icon name={mode === 'date' ? 'calendar-outline' : 'time-outline'} color="primary" />
       </Touchable>
       {isOpen && (
-        <DateTimePicker mode={mode} label={text.label} value={value ?? today} maximumDate={maximumDate} onChange={onChange} onClose={() => setIsOpen(false)} />
+        <DateTimePicker
+          mode={mode}
+          label={text.label}
+          value={value ?? today}
+          maximumDate={maximumDate}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </Field>
   );

@@ -1,5 +1,13 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DialogContext, type DialogRequest, type ShowDialog } from '@/contexts/dialog';
@@ -13,7 +21,13 @@ interface OpenDialog extends DialogRequest<unknown> {
   close(value: unknown): void;
 }
 
-function Dialog({ title, message, actions, dismissLabel = 'Cancel', close }: OpenDialog): ReactNode {
+function Dialog({
+  title,
+  message,
+  actions,
+  dismissLabel = 'Cancel',
+  close,
+}: OpenDialog): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
@@ -27,11 +41,30 @@ function Dialog({ title, message, actions, dismissLabel = 'Cancel', close }: Ope
   }, [close]);
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.overlay, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <Pressable aria-hidden tabIndex={-1} onPress={() => close(null)} style={StyleSheet.absoluteFill} />
-      <View role="alertdialog" aria-label={title} aria-modal onAccessibilityEscape={() => close(null)} style={styles.dialog}>
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        styles.overlay,
+        { paddingTop: insets.top, paddingBottom: insets.bottom },
+      ]}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => close(null)}
+        style={StyleSheet.absoluteFill}
+      />
+      <View
+        role="alertdialog"
+        aria-label={title}
+        aria-modal
+        onAccessibilityEscape={() => close(null)}
+        style={styles.dialog}
+      >
         <ScrollView contentContainerStyle={styles.content}>
-          <Typography role="heading" variant="section">{title}</Typography>
+          <Typography role="heading" variant="section">
+            {title}
+          </Typography>
           {message !== undefined && <Typography color="textSecondary">{message}</Typography>}
           <View style={styles.actions}>
             {actions.map(({ label, value, variant }) => (
@@ -68,7 +101,9 @@ export function DialogHost({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <DialogContext value={showDialog}>
-      <View collapsable={false} aria-hidden={dialog !== null} style={styles.screen}>{children}</View>
+      <View collapsable={false} aria-hidden={dialog !== null} style={styles.screen}>
+        {children}
+      </View>
       {dialog && <Dialog {...dialog} />}
     </DialogContext>
   );
@@ -76,8 +111,20 @@ export function DialogHost({ children }: { children: ReactNode }): ReactNode {
 
 const useStyles = createStyles((palette) => ({
   screen: { flex: 1 },
-  overlay: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.gutter, backgroundColor: palette.scrim },
-  dialog: { flexShrink: 1, width: '100%', maxWidth: 400, marginVertical: spacing.gutter, borderRadius: radius.sheet, backgroundColor: palette.surface },
+  overlay: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.gutter,
+    backgroundColor: palette.scrim,
+  },
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 400,
+    marginVertical: spacing.gutter,
+    borderRadius: radius.sheet,
+    backgroundColor: palette.surface,
+  },
   content: { gap: spacing.sm, padding: spacing.xl },
   actions: { gap: spacing.sm, marginTop: spacing.md },
 }));

@@ -14,16 +14,29 @@ export interface FieldText {
 }
 
 /** Lays out a form control between its label and its hint or error. */
-export function Field({ label, hint, error, children }: FieldText & { children: ReactNode }): ReactNode {
+export function Field({
+  label,
+  hint,
+  error,
+  children,
+}: FieldText & { children: ReactNode }): ReactNode {
   const styles = useFieldStyles();
   return (
     <View style={styles.field}>
-      <Typography variant="secondaryStrong" color="textSecondary">{label}</Typography>
+      <Typography variant="secondaryStrong" color="textSecondary">
+        {label}
+      </Typography>
       {children}
       {error ? (
-        <Typography role="alert" aria-live="polite" variant="secondary" color="negative">{error}</Typography>
+        <Typography role="alert" aria-live="polite" variant="secondary" color="negative">
+          {error}
+        </Typography>
       ) : (
-        !!hint && <Typography variant="secondary" color="textSecondary">{hint}</Typography>
+        !!hint && (
+          <Typography variant="secondary" color="textSecondary">
+            {hint}
+          </Typography>
+        )
       )}
     </View>
   );
@@ -32,8 +45,13 @@ export function Field({ label, hint, error, children }: FieldText & { children: 
 export const useFieldStyles = createStyles((palette) => ({
   field: { gap: 6 },
   control: {
-    minHeight: 52, paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderRadius: radius.control,
-    borderWidth: 1.5, borderColor: palette.outline, backgroundColor: palette.surface,
+    minHeight: 52,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.control,
+    borderWidth: 1.5,
+    borderColor: palette.outline,
+    backgroundColor: palette.surface,
   },
   focused: { borderColor: palette.primary },
   invalid: { borderColor: palette.negative },

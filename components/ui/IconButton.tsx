@@ -14,16 +14,32 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, isPrimary, disabled }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  isPrimary,
+  disabled,
+}: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable label={label} onPress={() => onPress()} disabled={disabled} style={[styles.button, isPrimary && styles.primary]}>
+    <Touchable
+      label={label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={[styles.button, isPrimary && styles.primary]}
+    >
       <Icon name={icon} color={isPrimary ? 'onPrimary' : 'text'} />
     </Touchable>
   );
 }
 
 const useStyles = createStyles((palette) => ({
-  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.iconButton, backgroundColor: palette.surfaceVariant },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.iconButton,
+    backgroundColor: palette.surfaceVariant,
+  },
   primary: { backgroundColor: palette.primary },
 }));

@@ -16,7 +16,12 @@ export function IconTile({ name, tone = 'primary', size = 36 }: IconTileProps): 
   const { content, container } = TONES[tone];
   const backgroundColor = usePalette()[container];
   return (
-    <View style={[styles.tile, { width: size, height: size, borderRadius: size * 0.28, backgroundColor }]}>
+    <View
+      style={[
+        styles.tile,
+        { width: size, height: size, borderRadius: size * 0.28, backgroundColor },
+      ]}
+    >
       <Icon name={name} color={content} size={Math.round(size * 0.54)} />
     </View>
   );

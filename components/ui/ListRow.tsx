@@ -9,7 +9,10 @@ import type { Tone } from './tones';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
-export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-label'> {
+export interface ListRowProps extends Pick<
+  AccessibilityProps,
+  'role' | 'aria-checked' | 'aria-label'
+> {
   title: string;
   subtitle?: string;
   /** The current value of a setting. It wraps under the title when both do not fit. */
@@ -25,17 +28,39 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
   onPress?(): void;
 }
 
-export function ListRow({ title, subtitle, value, icon, tone, leading, trailing, role = 'button', hasChevron = role === 'button', onPress, ...controlProps }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  tone,
+  leading,
+  trailing,
+  role = 'button',
+  hasChevron = role === 'button',
+  onPress,
+  ...controlProps
+}: ListRowProps): ReactNode {
   const content = (
     <>
       {leading}
       {icon && <IconTile name={icon} tone={tone} />}
       <View style={styles.text}>
         <View style={styles.titleLine}>
-          <Typography color={tone === 'negative' ? 'negative' : 'text'} style={styles.wrapping}>{title}</Typography>
-          {!!value && <Typography variant="secondary" color="textSecondary" style={styles.wrapping}>{value}</Typography>}
+          <Typography color={tone === 'negative' ? 'negative' : 'text'} style={styles.wrapping}>
+            {title}
+          </Typography>
+          {!!value && (
+            <Typography variant="secondary" color="textSecondary" style={styles.wrapping}>
+              {value}
+            </Typography>
+          )}
         </View>
-        {!!subtitle && <Typography variant="secondary" color="textSecondary">{subtitle}</Typography>}
+        {!!subtitle && (
+          <Typography variant="secondary" color="textSecondary">
+            {subtitle}
+          </Typography>
+        )}
       </View>
       {trailing}
     </>
@@ -43,7 +68,13 @@ export function ListRow({ title, subtitle, value, icon, tone, leading, trailing,
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable label={[title, value, subtitle].filter(Boolean).join(', ')} role={role} {...controlProps} onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      label={[title, value, subtitle].filter(Boolean).join(', ')}
+      role={role}
+      {...controlProps}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
       {content}
       {hasChevron && <Icon name="chevron-forward" color="textSecondary" size={18} />}
     </Touchable>
@@ -51,8 +82,21 @@ export function ListRow({ title, subtitle, value, icon, tone, leading, trailing,
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: 10 },
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
   text: { flex: 1 },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.md },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   wrapping: { maxWidth: '100%' },
 });

@@ -18,12 +18,28 @@ interface NoticeProps {
   actions?: { label: string; onPress(): void }[];
 }
 
-export function Notice({ title, message, tone = 'primary', icon, actions = [] }: NoticeProps): ReactNode {
+export function Notice({
+  title,
+  message,
+  tone = 'primary',
+  icon,
+  actions = [],
+}: NoticeProps): ReactNode {
   const { content, container } = TONES[tone];
   const isAlert = tone === 'negative';
   return (
-    <View style={[styles.notice, actions.length > 0 && styles.withActions, { backgroundColor: usePalette()[container] }]}>
-      <Icon name={icon ?? (isAlert ? 'alert-circle' : 'information-circle')} color={content} size={20} />
+    <View
+      style={[
+        styles.notice,
+        actions.length > 0 && styles.withActions,
+        { backgroundColor: usePalette()[container] },
+      ]}
+    >
+      <Icon
+        name={icon ?? (isAlert ? 'alert-circle' : 'information-circle')}
+        color={content}
+        size={20}
+      />
       <View style={styles.body}>
         <View accessible role={isAlert ? 'alert' : undefined} aria-live="polite">
           {title !== undefined && <Typography variant="secondaryStrong">{title}</Typography>}
@@ -32,7 +48,9 @@ export function Notice({ title, message, tone = 'primary', icon, actions = [] }:
         <View style={styles.actions}>
           {actions.map(({ label, onPress }) => (
             <Touchable key={label} label={label} onPress={() => onPress()} style={styles.action}>
-              <Typography variant="secondaryStrong" color={content}>{label}</Typography>
+              <Typography variant="secondaryStrong" color={content}>
+                {label}
+              </Typography>
             </Touchable>
           ))}
         </View>
@@ -42,7 +60,12 @@ export function Notice({ title, message, tone = 'primary', icon, actions = [] }:
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md, borderRadius: radius.control },
+  notice: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.control,
+  },
   withActions: { paddingBottom: 0 },
   body: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },

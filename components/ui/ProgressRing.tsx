@@ -25,16 +25,30 @@ export function ProgressRing({ percent, size }: ProgressRingProps): ReactNode {
   const circle = { cx: center, cy: center, r: center - strokeWidth / 2, strokeWidth, fill: 'none' };
   const circumference = 2 * Math.PI * circle.r;
   return (
-    <View accessible role="img" aria-label={percent === null ? 'No logs' : `${percent}% positive`} style={[styles.ring, { width: diameter, height: diameter }]}>
+    <View
+      accessible
+      role="img"
+      aria-label={percent === null ? 'No logs' : `${percent}% positive`}
+      style={[styles.ring, { width: diameter, height: diameter }]}
+    >
       <View style={styles.arc}>
         <Svg width={diameter} height={diameter}>
           <Circle {...circle} stroke={palette.surfaceVariant} />
           {!!percent && (
-            <Circle {...circle} stroke={palette.positive} strokeLinecap="round" strokeDasharray={[(circumference * percent) / 100, circumference]} />
+            <Circle
+              {...circle}
+              stroke={palette.positive}
+              strokeLinecap="round"
+              strokeDasharray={[(circumference * percent) / 100, circumference]}
+            />
           )}
         </Svg>
       </View>
-      <Typography variant={variant} color={percent === null ? 'textSecondary' : 'text'} maxFontSizeMultiplier={1.15}>
+      <Typography
+        variant={variant}
+        color={percent === null ? 'textSecondary' : 'text'}
+        maxFontSizeMultiplier={1.15}
+      >
         {percent === null ? '–' : `${percent}%`}
       </Typography>
     </View>

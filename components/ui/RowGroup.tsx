@@ -22,10 +22,16 @@ export function RowGroup({ title, footnote, children }: RowGroupProps): ReactNod
       {title !== undefined && <SectionLabel>{title}</SectionLabel>}
       <View>
         {Children.map(Children.toArray(children), (row, index) => (
-          <GroupedListItem isFirst={index === 0} isLast={index === rowCount - 1}>{row}</GroupedListItem>
+          <GroupedListItem isFirst={index === 0} isLast={index === rowCount - 1}>
+            {row}
+          </GroupedListItem>
         ))}
       </View>
-      {footnote !== undefined && <Typography variant="secondary" color="textSecondary">{footnote}</Typography>}
+      {footnote !== undefined && (
+        <Typography variant="secondary" color="textSecondary">
+          {footnote}
+        </Typography>
+      )}
     </View>
   );
 }

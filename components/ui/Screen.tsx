@@ -27,28 +27,60 @@ interface ListProps {
 export function useListProps(): ListProps {
   const insets = useSafeAreaInsets();
   return {
-    contentContainerStyle: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: insets.bottom + spacing.xl },
+    contentContainerStyle: {
+      flexGrow: 1,
+      paddingHorizontal: spacing.gutter,
+      paddingBottom: insets.bottom + spacing.xl,
+    },
     keyboardShouldPersistTaps: 'handled',
   };
 }
 
 /** Owns the safe areas, the header, scrolling, keyboard avoidance and the toast. */
-export function Screen({ title, footer, hasOwnList, isFullWidth, children, ...headerProps }: ScreenProps): ReactNode {
+export function Screen({
+  title,
+  footer,
+  hasOwnList,
+  isFullWidth,
+  children,
+  ...headerProps
+}: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const listProps = useListProps();
   return (
     // The offset cancels the footer's bottom inset, which the keyboard covers.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={footer ? -insets.bottom : 0} style={styles.screen}>
-      <View style={[styles.column, !isFullWidth && styles.limitedWidth, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
+      style={styles.screen}
+    >
+      <View
+        style={[
+          styles.column,
+          !isFullWidth && styles.limitedWidth,
+          { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
         {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
         <View style={styles.body}>
-          {hasOwnList ? children : (
-            <ScrollView {...listProps} contentContainerStyle={[listProps.contentContainerStyle, styles.content]}>{children}</ScrollView>
+          {hasOwnList ? (
+            children
+          ) : (
+            <ScrollView
+              {...listProps}
+              contentContainerStyle={[listProps.contentContainerStyle, styles.content]}
+            >
+              {children}
+            </ScrollView>
           )}
           <ToastOutlet bottomInset={footer ? 0 : insets.bottom} />
         </View>
-        {footer && <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+            {footer}
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );

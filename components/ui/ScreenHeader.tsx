@@ -33,7 +33,14 @@ export function ScreenHeader({ title, subtitle, actions, isRoot }: ScreenHeaderP
           {title}
         </Typography>
         {!!subtitle && (
-          <Typography variant="secondary" color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={1.4}>{subtitle}</Typography>
+          <Typography
+            variant="secondary"
+            color="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
+            {subtitle}
+          </Typography>
         )}
       </View>
       {actions && <View style={styles.actions}>{actions}</View>}
@@ -42,7 +49,13 @@ export function ScreenHeader({ title, subtitle, actions, isRoot }: ScreenHeaderP
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+  },
   text: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -25,7 +25,12 @@ interface SegmentedControlProps<Value> {
   onChange(value: Value): void;
 }
 
-export function SegmentedControl<Value>({ label, segments, value, onChange }: SegmentedControlProps<Value>): ReactNode {
+export function SegmentedControl<Value>({
+  label,
+  segments,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   return (
@@ -42,10 +47,15 @@ export function SegmentedControl<Value>({ label, segments, value, onChange }: Se
             aria-checked={isSelected}
             disabled={segment.disabled}
             onPress={() => onChange(segment.value)}
-            style={[styles.segment, isSelected && { backgroundColor: palette[segment.fill ?? 'surface'] }]}
+            style={[
+              styles.segment,
+              isSelected && { backgroundColor: palette[segment.fill ?? 'surface'] },
+            ]}
           >
             {segment.icon && <Icon name={segment.icon} color={color} size={18} />}
-            <Typography variant="secondaryStrong" color={color}>{segment.label}</Typography>
+            <Typography variant="secondaryStrong" color={color}>
+              {segment.label}
+            </Typography>
           </Touchable>
         );
       })}
@@ -54,11 +64,22 @@ export function SegmentedControl<Value>({ label, segments, value, onChange }: Se
 }
 
 const useStyles = createStyles((palette) => ({
-  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control, backgroundColor: palette.surfaceVariant },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.control,
+    backgroundColor: palette.surfaceVariant,
+  },
   segment: {
-    flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6,
-    paddingHorizontal: spacing.xs, borderRadius: radius.control,
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.control,
     // The border insets the selection while the whole track height stays touchable.
-    borderWidth: 3, borderColor: palette.surfaceVariant,
+    borderWidth: 3,
+    borderColor: palette.surfaceVariant,
   },
 }));

@@ -2,7 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -41,9 +46,22 @@ export function Sheet({ heading, footer, children }: SheetProps): ReactNode {
     });
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={[styles.container, { paddingTop: insets.top + spacing.md }]}>
-      <Pressable aria-hidden tabIndex={-1} onPress={() => goBack()} style={[StyleSheet.absoluteFill, styles.scrim]} />
-      <Animated.View accessibilityViewIsModal onAccessibilityEscape={goBack} style={[styles.sheet, { paddingBottom: insets.bottom }, slideStyle]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.container, { paddingTop: insets.top + spacing.md }]}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => goBack()}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
+      <Animated.View
+        accessibilityViewIsModal
+        onAccessibilityEscape={goBack}
+        style={[styles.sheet, { paddingBottom: insets.bottom }, slideStyle]}
+      >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} style={styles.header}>
             <View style={styles.handle} />
@@ -53,7 +71,9 @@ export function Sheet({ heading, footer, children }: SheetProps): ReactNode {
             </View>
           </View>
         </GestureDetector>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>{children}</ScrollView>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>
@@ -63,11 +83,35 @@ export function Sheet({ heading, footer, children }: SheetProps): ReactNode {
 const useStyles = createStyles((palette) => ({
   container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   scrim: { backgroundColor: palette.scrim },
-  sheet: { flexShrink: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet, backgroundColor: palette.surface },
-  header: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.md },
-  handle: { width: 36, height: 5, alignSelf: 'center', borderRadius: 3, backgroundColor: palette.outline },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: palette.surface,
+  },
+  header: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  handle: {
+    width: 36,
+    height: 5,
+    alignSelf: 'center',
+    borderRadius: 3,
+    backgroundColor: palette.outline,
+  },
   headingRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   heading: { flex: 1 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md, borderTopWidth: 1, borderTopColor: palette.surfaceVariant },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: palette.surfaceVariant,
+  },
 }));

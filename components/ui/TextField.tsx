@@ -27,7 +27,14 @@ export function TextField({ label, hint, error, style, ...props }: TextFieldProp
         {...props}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[fieldStyles.control, styles.input, props.multiline && styles.multiline, isFocused && fieldStyles.focused, !!error && fieldStyles.invalid, style]}
+        style={[
+          fieldStyles.control,
+          styles.input,
+          props.multiline && styles.multiline,
+          isFocused && fieldStyles.focused,
+          !!error && fieldStyles.invalid,
+          style,
+        ]}
       />
     </Field>
   );
@@ -36,8 +43,11 @@ export function TextField({ label, hint, error, style, ...props }: TextFieldProp
 const useStyles = createStyles((palette) => ({
   input: {
     // No `lineHeight`: on iOS it shifts the text of a single-line input off centre.
-    fontFamily: typography.body.fontFamily, fontSize: typography.body.fontSize, color: palette.text,
-    outlineStyle: 'solid', outlineWidth: 0,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    color: palette.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   multiline: { minHeight: 96, maxHeight: 240, textAlignVertical: 'top' },
 }));

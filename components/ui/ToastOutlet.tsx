@@ -31,8 +31,14 @@ export function ToastOutlet({ bottomInset }: { bottomInset: number }): ReactNode
         <View style={styles.message}>
           <Icon {...ICONS[toast.kind ?? 'success']} size={24} />
           <View style={styles.text}>
-            <Typography variant="secondaryStrong" numberOfLines={2}>{toast.title}</Typography>
-            {!!toast.detail && <Typography variant="secondary" color="textSecondary" numberOfLines={3}>{toast.detail}</Typography>}
+            <Typography variant="secondaryStrong" numberOfLines={2}>
+              {toast.title}
+            </Typography>
+            {!!toast.detail && (
+              <Typography variant="secondary" color="textSecondary" numberOfLines={3}>
+                {toast.detail}
+              </Typography>
+            )}
           </View>
         </View>
         <View style={styles.actions}>
@@ -46,7 +52,9 @@ export function ToastOutlet({ bottomInset }: { bottomInset: number }): ReactNode
                 onPress();
               }}
             >
-              <Typography variant="secondaryStrong" color="primary">{label}</Typography>
+              <Typography variant="secondaryStrong" color="primary">
+                {label}
+              </Typography>
             </Touchable>
           ))}
         </View>
@@ -56,13 +64,37 @@ export function ToastOutlet({ bottomInset }: { bottomInset: number }): ReactNode
 }
 
 const useStyles = createStyles((palette) => ({
-  outlet: { position: 'absolute', left: spacing.lg, right: spacing.lg, alignItems: 'center', pointerEvents: 'box-none' },
-  toast: {
-    width: '100%', maxWidth: 480, minHeight: 60, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', justifyContent: 'flex-end',
-    padding: spacing.sm, paddingLeft: spacing.md, borderRadius: radius.card, borderWidth: 1, borderColor: palette.outline,
-    backgroundColor: palette.surfaceVariant, boxShadow: `0 6px 20px ${palette.shadow}`,
+  outlet: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
   },
-  message: { flexGrow: 1, flexBasis: 130, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  toast: {
+    width: '100%',
+    maxWidth: 480,
+    minHeight: 60,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    padding: spacing.sm,
+    paddingLeft: spacing.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.surfaceVariant,
+    boxShadow: `0 6px 20px ${palette.shadow}`,
+  },
+  message: {
+    flexGrow: 1,
+    flexBasis: 130,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   text: { flex: 1 },
   actions: { flexDirection: 'row' },
   action: { justifyContent: 'center', paddingHorizontal: spacing.sm },

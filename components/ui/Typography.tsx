@@ -13,13 +13,27 @@ interface TypographyProps extends TextProps {
   isNumeric?: boolean;
 }
 
-export function Typography({ variant = 'body', color = 'text', isCentered, isNumeric, style, ...props }: TypographyProps): ReactNode {
+export function Typography({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  isNumeric,
+  style,
+  ...props
+}: TypographyProps): ReactNode {
   const palette = usePalette();
   return (
     <Text
       maxFontSizeMultiplier={2}
       {...props}
-      style={[typography[variant], { color: palette[color] }, styles.text, isCentered && styles.centered, isNumeric && styles.numeric, style]}
+      style={[
+        typography[variant],
+        { color: palette[color] },
+        styles.text,
+        isCentered && styles.centered,
+        isNumeric && styles.numeric,
+        style,
+      ]}
     />
   );
 }

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+
+import { QueryView } from '@/components/QueryView';
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { formatGrade, type SchoolClass } from '@/domain/schoolClass';
+import { useClasses } from '@/queries/classes';
+
+import type { ScreenProps } from '../navigation';
+
+export function ArchivedClassesScreen({ navigation }: ScreenProps<'ArchivedClasses'>): ReactNode {
+  const classesQuery = useClasses();
+
+  function renderClasses(classes: SchoolClass[]): ReactNode {
+    if (classes.length === 0) {
+      return (
+        <StateMessage
+          icon="archive-outline"
+          title="No archived classes"
+          message="Archive a class at the end of the year to tidy your list and keep its logs."
+        >
+          <Button label="Back to my classes" onPress={navigation.goBack} />
+        </StateMessage>
+      );
+    }
+    const schoolYears = [...new Set(classes.map(({ schoolYear }) => schoolYear))];
+    return schoolYears.map((year) => (
+      <RowGroup key={year} title={year}>
+        {classes
+          .filter(({ schoolYear }) => schoolYear === year)
+          .map(({ id, name, grade }) => (
+            <ListRow
+              key={id}
+              title={name}
+              value={formatGrade(grade) ?? undefined}
+              onPress={() => navigation.navigate('ClassBoard', { classId: id })}
+            />
+          ))}
+      </RowGroup>
+    ));
+  }
+
+  return (
+    <Screen title="Archived classes">
+      <QueryView query={classesQuery}>
+        {(classes) => renderClasses(classes.filter(({ archived }) => archived))}
+      </QueryView>
+    </Screen>
+  );
+}

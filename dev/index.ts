@@ -1,0 +1,32 @@
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { createApp } from '@/app/createApp';
+import { unavailableBilling } from '@/billing/unavailableBilling';
+import { createDeviceServices } from '@/services/createDeviceServices';
+
+import { createBrowserStandIns } from './browser/createBrowserStandIns';
+import { readDevOptions } from './options';
+import { withSampleData } from './sampleData/withSampleData';
+import { withSqlFaults } from './sqlFaults';
+
+const options = readDevOptions();
+const clockOffsetMs = options.now ? new Date(options.now).getTime() - Date.now() : 0;
+
+const device = {
+  ...createDeviceServices(`${options.data ?? 'chalktally'}.db`),
+  ...(Platform.OS === 'web' ? createBrowserStandIns() : {}),
+  clock: { getNow: () => new Date(Date.now() + clockOffsetMs) },
+};
+
+const databaseFile = withSqlFaults(
+  options.data ? withSampleData(device.databaseFile, options.data, device) : device.databaseFile,
+);
+if (options.failSql) databaseFile.setFault({ sqlFragment: options.failSql, effect: 'fail' });
+
+const services = { ...device, databaseFile, billing: unavailableBilling };
+
+// Lets a debugger console or a browser test inject faults into the running app.
+Object.assign(globalThis, { devServices: services });
+
+registerRootComponent(createApp(services));
