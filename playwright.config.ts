@@ -36,8 +36,8 @@ export default defineConfig({
   webServer: {
     command: `npm run dev -- --port ${port} --localhost`,
     url: `${baseURL}/status`,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    reuseExistingServer: !process.env.CI,
+    // CI turns off file watching, whose refresh indicator would appear in screenshots.
+    env: { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     timeout: 180_000,
   },
 });

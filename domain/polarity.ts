@@ -37,7 +37,7 @@ export function formatSignedCount(polarity: Polarity, count: number): string {
   return `${POLARITY_SIGNS[polarity]}${formatNumber(count)}`;
 }
 
-/** Formats counts for a screen reader: "3 positive, 1 negative". */
+/** Formats counts for an accessibility label, in the order of the visible badges: "+3, −1". */
 export function describeCounts(counts: PolarityCounts): string {
-  return `${counts.positive} positive, ${counts.negative} negative`;
+  return POLARITIES.map((polarity) => formatSignedCount(polarity, counts[polarity])).join(', ');
 }

@@ -35,7 +35,7 @@ export function BoardListHeader({ settings, onChangeSettings }: BoardListHeaderP
           {settings.hideCounts ? 'Counts hidden' : 'Today'}
         </Typography>
         <Touchable
-          label={isByFirstName ? 'Sort by last name' : 'Sort by first name'}
+          label={isByFirstName ? 'Sorted by first name' : 'Sorted by last name'}
           onPress={() =>
             onChangeSettings({ studentSort: isByFirstName ? 'lastName' : 'firstName' })
           }

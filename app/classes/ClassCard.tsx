@@ -16,6 +16,7 @@ import { spacing } from '@/theme/metrics';
 export function ClassCard({ overview }: { overview: ClassOverview }): ReactNode {
   const navigation = useNavigation();
   const logCount = getTotalCount(overview);
+  const percent = getPositivePercent(overview);
   const details = joinDetails([
     formatGrade(overview.grade),
     formatCount(overview.studentCount, 'student'),
@@ -25,7 +26,7 @@ export function ClassCard({ overview }: { overview: ClassOverview }): ReactNode 
 
   return (
     <Touchable
-      label={`${overview.name}, ${details}, ${activity}`}
+      label={`${overview.name}, ${details}, ${activity}${percent === null ? '' : `, ${percent}% positive`}`}
       onPress={() => navigation.navigate('ClassBoard', { classId: overview.id })}
       onLongPress={openEditor}
       accessibilityActions={[{ name: 'longpress', label: 'Edit class' }]}
@@ -41,7 +42,7 @@ export function ClassCard({ overview }: { overview: ClassOverview }): ReactNode 
             {activity}
           </Typography>
         </View>
-        {logCount > 0 && <ProgressRing size="small" percent={getPositivePercent(overview)} />}
+        {percent !== null && <ProgressRing size="small" percent={percent} />}
         <Icon name="chevron-forward" color="textSecondary" size={18} />
       </Card>
     </Touchable>

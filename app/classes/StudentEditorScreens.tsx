@@ -80,7 +80,7 @@ function NewStudentForm({ schoolClass }: { schoolClass: SchoolClass }): ReactNod
         <ListRow
           icon="list-outline"
           title="Add a whole list"
-          subtitle="Paste names, pick a file or copy a class"
+          subtitle="Paste names or pick a file"
           onPress={() =>
             navigation.dispatch(StackActions.replace('AddStudents', { classId: schoolClass.id }))
           }

@@ -30,7 +30,7 @@ export function LogSheetScreen({ navigation, route }: ScreenProps<'LogSheet'>): 
             initialPolarity={polarity}
             heading={
               <Touchable
-                label={`View student, ${name}`}
+                label={`${name}, View student`}
                 onPress={() => navigation.replace('StudentDetail', { studentId })}
                 style={styles.heading}
               >

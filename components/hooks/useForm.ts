@@ -18,7 +18,7 @@ export interface Form<Values, Output> {
 }
 
 /** Holds a form's text fields. Errors show from the first `validate` call and then follow edits. */
-export function useForm<Values extends Record<string, string>, Output>(
+export function useForm<Values extends Record<keyof Values, string>, Output>(
   schema: z.ZodType<Output>,
   initialValues: Values,
 ): Form<Values, Output> {
@@ -29,7 +29,7 @@ export function useForm<Values extends Record<string, string>, Output>(
 
   return {
     values,
-    isDirty: Object.keys(values).some((name) => values[name] !== initialValues[name]),
+    isDirty: JSON.stringify(values) !== JSON.stringify(initialValues),
     bindField: (name) => ({
       value: values[name],
       error: issues.find((issue) => issue.path[0] === name)?.message,

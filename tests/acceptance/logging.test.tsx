@@ -22,7 +22,7 @@ test('acceptance 2: a right swipe and a behaviour raise the positive count by 1'
   expect(screen.getByRole('radio', { name: 'Positive' })).toBeChecked();
   await press('On task, positive');
 
-  expect(screen.getByLabelText('Ben Carter, 1 positive, 0 negative')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Ben Carter, +1, −0')).toBeOnTheScreen();
 });
 
 test('acceptance 3: a failure on the 10th insert of a whole-class log saves no log', async () => {

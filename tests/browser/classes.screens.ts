@@ -49,6 +49,7 @@ test('log sheets', async ({ app }) => {
   await swipe(app.find('button', /^Grace Liu/), 80);
   await app.captureState('log-sheet-positive');
   await app.press('Helping others, positive');
+  await expect(app.find('button', 'Undo')).toBeVisible();
   await app.press('Add note');
   await app.captureState('log-note');
   await app.press('Close');

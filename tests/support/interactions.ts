@@ -44,7 +44,7 @@ export async function swipeStudent(name: string, translationX: number, finalStat
 
 /** `actionName` is `activate` (a tap), `longpress`, `positive` or `negative`. */
 export async function activateTile(name: string, actionName = 'activate') {
-  const tile = await findControl(new RegExp(`^${name}(, \\d+ positive|$)`));
+  const tile = await findControl(new RegExp(`^${name}(, \\+\\d|$)`));
   fireEvent(tile, 'accessibilityAction', { nativeEvent: { actionName } });
   await advanceTime();
 }
