@@ -2,10 +2,10 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import { createApp } from '@/app/createApp';
-import { unavailableBilling } from '@/billing/unavailableBilling';
 import { createDeviceServices } from '@/services/createDeviceServices';
 
 import { createBrowserStandIns } from './browser/createBrowserStandIns';
+import { createFakeBilling } from './fakeBilling';
 import { readDevOptions } from './options';
 import { withSampleData } from './sampleData/withSampleData';
 import { withSqlFaults } from './sqlFaults';
@@ -24,7 +24,8 @@ const databaseFile = withSqlFaults(
 );
 if (options.failSql) databaseFile.setFault({ sqlFragment: options.failSql, effect: 'fail' });
 
-const services = { ...device, databaseFile, billing: unavailableBilling };
+const billing = createFakeBilling(options.billing, device.clock);
+const services = { ...device, databaseFile, billing };
 
 // Lets a debugger console or a browser test inject faults into the running app.
 Object.assign(globalThis, { devServices: services });
