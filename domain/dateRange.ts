@@ -15,6 +15,12 @@ export interface DateRange {
   end: WallClock;
 }
 
+/** Two days that are both included, as the teacher picks them. */
+export interface DaySpan {
+  firstDay: CalendarDate;
+  lastDay: CalendarDate;
+}
+
 export type DateRangePreset = 'today' | 'last7Days' | 'last30Days' | 'thisTerm' | 'thisYear';
 
 export type DateRangeSettings = Pick<Settings, 'termStart' | 'termEnd' | 'schoolYearStartMonth'>;
@@ -33,6 +39,11 @@ export function getFirstDay(range: DateRange): CalendarDate {
 
 export function getLastDay(range: DateRange): CalendarDate {
   return addCalendarDays(getCalendarDate(range.end), -1);
+}
+
+/** Returns the error message for a custom range, or undefined if it is valid. */
+export function validateDaySpan({ firstDay, lastDay }: DaySpan): string | undefined {
+  return lastDay < firstDay ? 'The end can’t be before the start.' : undefined;
 }
 
 function getSchoolYearStartYear(now: Date, startMonth: number): number {

@@ -1,4 +1,4 @@
-import { addDays, format, parseISO } from 'date-fns';
+import { addDays, format, parseISO, startOfISOWeek } from 'date-fns';
 
 /** Local date and time without a zone, as `yyyy-MM-ddTHH:mm:ss`. Sorts as text. */
 export type WallClock = string;
@@ -36,11 +36,26 @@ export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarD
   return toCalendarDate(addDays(parseCalendarDate(date), dayCount));
 }
 
+/** Returns the Monday on or before `date`. */
+export function getWeekStart(date: CalendarDate): CalendarDate {
+  return toCalendarDate(startOfISOWeek(parseCalendarDate(date)));
+}
+
+export function getEarlierDate(left: CalendarDate, right: CalendarDate): CalendarDate {
+  return left < right ? left : right;
+}
+
+export function getLaterDate(left: CalendarDate, right: CalendarDate): CalendarDate {
+  return left > right ? left : right;
+}
+
 const DATE_PATTERNS = {
   /** 1 Mar */
   dayMonth: 'd MMM',
   /** 1 Mar 2025 */
   dayMonthYear: 'd MMM yyyy',
+  /** Mar 2025 */
+  monthYear: 'MMM yyyy',
   /** Sat 1 Mar */
   shortWeekday: 'EEE d MMM',
   /** Sat 1 Mar 2025 */
