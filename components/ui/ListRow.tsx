@@ -66,7 +66,17 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress)
+    return (
+      <View
+        accessible={!trailing}
+        role={controlProps['aria-label'] ? 'group' : undefined}
+        aria-label={controlProps['aria-label']}
+        style={styles.row}
+      >
+        {content}
+      </View>
+    );
   return (
     <Touchable
       label={[title, value, subtitle].filter(Boolean).join(', ')}
