@@ -1,4 +1,7 @@
-import type { FilePath, FileStore } from '@/services/types';
+import type { DeviceServices, FilePath, FileStore } from '@/services/types';
+
+import type { Database } from './connection';
+import { getSettings, updateSettings } from './settings';
 
 function resolveLogoPath(logoPath: string): FilePath {
   return `documents/${logoPath}`;
@@ -38,4 +41,24 @@ export async function writeLogoFile(
 /** Does nothing if `logoPath` is null or names no logo file. */
 export async function deleteLogoFile(files: FileStore, logoPath: string | null): Promise<void> {
   if (isLogoPath(logoPath)) await files.deleteFile(resolveLogoPath(logoPath));
+}
+
+/** Stores the PNG `base64` as the logo, or removes the logo if null. A rejection changes nothing. */
+export async function replaceLogo(
+  database: Database,
+  { files, createId }: Pick<DeviceServices, 'files' | 'createId'>,
+  base64: string | null,
+): Promise<void> {
+  const logoPath = base64 === null ? null : await writeLogoFile(files, createId, base64);
+  let unusedPath = logoPath;
+  try {
+    unusedPath = await database.runInTransaction(async (transaction) => {
+      const previous = await getSettings(transaction);
+      await updateSettings(transaction, { logoPath });
+      return previous.logoPath;
+    });
+  } finally {
+    // A file that cannot be deleted is unreferenced, so it does not change the outcome.
+    await deleteLogoFile(files, unusedPath).catch(() => undefined);
+  }
 }
