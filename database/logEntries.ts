@@ -1,9 +1,11 @@
+import type { BehaviourLog } from '@/domain/behaviourLog';
 import { groupLogEntries, type LogEntry, type LogFilter, type NamedLog } from '@/domain/logEntry';
 import { sortStudents } from '@/domain/student';
 import type { WallClock } from '@/domain/wallClock';
 
 import type { SqlExecutor } from './connection';
 import { buildLogSelection } from './logFilter';
+import { selectRows } from './rows';
 import { getSettings } from './settings';
 
 const DEFAULT_PAGE_SIZE = 40;
@@ -68,8 +70,8 @@ export async function listLatestEntries(
 
 export interface LogWithBatch {
   log: NamedLog;
-  /** The ids of the logs in the same batch, with that of `log`. Only that id without a batch. */
-  batchLogIds: string[];
+  /** The logs that share the `batchId` of `log`, itself included. Empty without a batch. */
+  batchLogs: BehaviourLog[];
 }
 
 /** Returns null if the log is deleted. */
@@ -81,9 +83,5 @@ export async function findLogWithBatch(
     logId,
   ]);
   if (!log) return null;
-  const batchLogs = await executor.selectAll<{ id: string }>(
-    'SELECT id FROM logs WHERE id = ? OR batchId = ?',
-    [log.id, log.batchId],
-  );
-  return { log, batchLogIds: batchLogs.map(({ id }) => id) };
+  return { log, batchLogs: await selectRows(executor, 'logs', 'WHERE batchId = ?', [log.batchId]) };
 }

@@ -1,10 +1,11 @@
 import type { BehaviourType } from '@/domain/behaviour';
 import type { BehaviourLog } from '@/domain/behaviourLog';
+import { getEditedOccurredAt, type LogEdit } from '@/domain/logEdit';
 import { toWallClock, type WallClock } from '@/domain/wallClock';
 
 import type { SqlExecutor } from './connection';
 import type { RecordSource } from './recordSource';
-import { insertRows, updateRows } from './rows';
+import { insertRows, selectRows, updateRows } from './rows';
 
 /** Select-list items that aggregate joined `logs` rows into `PolarityCounts`. */
 export const POLARITY_COUNTS_SQL = `
@@ -62,6 +63,26 @@ export function updateLogs(
   return updateRows(executor, 'logs', { ...changes, editedAt }, MATCHES_IDS_SQL, [
     JSON.stringify(logIds),
   ]);
+}
+
+/** Applies `edit` to each log. Logs that differ in a field outside `edit` keep their own values. */
+export async function editLogs(
+  transaction: SqlExecutor,
+  source: RecordSource,
+  logIds: string[],
+  edit: LogEdit,
+): Promise<void> {
+  const logs = await selectRows(transaction, 'logs', `WHERE ${MATCHES_IDS_SQL}`, [
+    JSON.stringify(logIds),
+  ]);
+  for (const log of logs) {
+    await updateLogs(transaction, source, [log.id], {
+      behaviourTypeId: edit.behaviour?.id,
+      polarity: edit.behaviour?.polarity,
+      occurredAt: getEditedOccurredAt(log.occurredAt, edit),
+      note: edit.note,
+    });
+  }
 }
 
 export async function deleteLogs(executor: SqlExecutor, logIds: string[]): Promise<void> {

@@ -2,11 +2,13 @@ import { useServices } from '@/contexts/services';
 import {
   createLogs,
   deleteLogs,
+  editLogs,
   updateLogs,
   type LogChanges,
   type LogInput,
 } from '@/database/logs';
 import type { BehaviourLog } from '@/domain/behaviourLog';
+import type { LogEdit } from '@/domain/logEdit';
 
 import { useDatabaseMutation, type Mutation } from './useDatabaseMutation';
 
@@ -21,6 +23,13 @@ export function useUpdateLogs(): Mutation<{ logIds: string[]; changes: LogChange
   const services = useServices();
   return useDatabaseMutation(['logs'], (transaction, { logIds, changes }) =>
     updateLogs(transaction, services, logIds, changes),
+  );
+}
+
+export function useEditLogs(): Mutation<{ logIds: string[]; edit: LogEdit }> {
+  const services = useServices();
+  return useDatabaseMutation(['logs'], (transaction, { logIds, edit }) =>
+    editLogs(transaction, services, logIds, edit),
   );
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -13,15 +13,22 @@ import { spacing } from '@/theme/metrics';
 import type { LogListItem } from './listItems';
 import { LogEntryRow, ROW_TEXT_INSET, type ListScope } from './LogEntryRow';
 
+interface LogEntryItemProps extends LogListItem {
+  scope: ListScope;
+  isExpanded: boolean;
+  onToggle(entryKey: string): void;
+}
+
 /** An entry in the card of its day. One log opens Log Edit; several expand to their students. */
 export const LogEntryItem = memo(function LogEntryItem({
   entry,
   dayHeading,
   isLastOfDay,
   scope,
-}: LogListItem & { scope: ListScope }): ReactNode {
+  isExpanded,
+  onToggle,
+}: LogEntryItemProps): ReactNode {
   const navigation = useNavigation();
-  const [isExpanded, setIsExpanded] = useState(false);
   const isGroup = entry.logs.length > 1;
 
   function openLog(logId: string): void {
@@ -40,7 +47,7 @@ export const LogEntryItem = memo(function LogEntryItem({
           entry={entry}
           scope={scope}
           isExpanded={isGroup ? isExpanded : undefined}
-          onPress={() => (isGroup ? setIsExpanded(!isExpanded) : openLog(entry.logs[0].id))}
+          onPress={() => (isGroup ? onToggle(entry.key) : openLog(entry.logs[0].id))}
         />
         {isGroup &&
           isExpanded &&

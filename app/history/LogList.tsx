@@ -11,6 +11,7 @@ import { spacing } from '@/theme/metrics';
 import { buildListItems } from './listItems';
 import { LogEntryItem } from './LogEntryItem';
 import { getListScope } from './LogEntryRow';
+import { useExpandedEntries } from './useExpandedEntries';
 
 interface LogListProps {
   filter: LogFilter;
@@ -24,14 +25,16 @@ interface LogListProps {
 export function LogList({ filter, header, emptyState }: LogListProps): ReactNode {
   const listProps = useListProps();
   const today = useToday();
+  const { expandedKeys, toggleEntry } = useExpandedEntries();
   const query = useLogEntries(filter);
-  const { data: entries, isError, hasNextPage, isFetching, fetchNextPage } = query;
+  const { data: entries, isError, hasNextPage, isRefetching, refetch, fetchNextPage } = query;
   const items = useMemo(() => buildListItems(entries ?? [], today), [entries, today]);
   const scope = getListScope(filter);
 
-  function loadNextPage(): void {
-    // A next-page fetch would cancel a refresh and leave the loaded pages outdated.
-    if (hasNextPage && !isFetching) void fetchNextPage();
+  async function loadNextPage(): Promise<void> {
+    // Waits for a refresh in progress. Cancelling it would leave the loaded pages outdated.
+    if (isRefetching) await refetch({ cancelRefetch: false });
+    if (hasNextPage) await fetchNextPage({ cancelRefetch: false });
   }
 
   return (
@@ -40,7 +43,14 @@ export function LogList({ filter, header, emptyState }: LogListProps): ReactNode
       testID="logList"
       data={isError ? [] : items}
       keyExtractor={({ entry }) => entry.key}
-      renderItem={({ item }) => <LogEntryItem {...item} scope={scope} />}
+      renderItem={({ item }) => (
+        <LogEntryItem
+          {...item}
+          scope={scope}
+          isExpanded={expandedKeys.includes(item.entry.key)}
+          onToggle={toggleEntry}
+        />
+      )}
       ListHeaderComponent={<>{header}</>}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={<QueryView query={query}>{() => emptyState}</QueryView>}
