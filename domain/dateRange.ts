@@ -1,9 +1,12 @@
+import { differenceInYears } from 'date-fns';
+
 import type { Settings } from './settings';
 import {
   addCalendarDays,
   combineDateAndTime,
   formatCalendarDate,
   getCalendarDate,
+  parseCalendarDate,
   toCalendarDate,
   type CalendarDate,
   type WallClock,
@@ -41,9 +44,16 @@ export function getLastDay(range: DateRange): CalendarDate {
   return addCalendarDays(getCalendarDate(range.end), -1);
 }
 
+/** Bounds the weeks of a trend when a picker is scrolled to a distant year. */
+const MAX_SPAN_YEARS = 20;
+
 /** Returns the error message for a custom range, or undefined if it is valid. */
 export function validateDaySpan({ firstDay, lastDay }: DaySpan): string | undefined {
-  return lastDay < firstDay ? 'The end can’t be before the start.' : undefined;
+  if (lastDay < firstDay) return 'The end can’t be before the start.';
+  const yearCount = differenceInYears(parseCalendarDate(lastDay), parseCalendarDate(firstDay));
+  return yearCount >= MAX_SPAN_YEARS
+    ? `Choose dates less than ${MAX_SPAN_YEARS} years apart.`
+    : undefined;
 }
 
 function getSchoolYearStartYear(now: Date, startMonth: number): number {
