@@ -9,9 +9,10 @@ import { Screen } from '@/components/ui/Screen';
 import { Typography } from '@/components/ui/Typography';
 import { spacing } from '@/theme/metrics';
 
+import type { ScreenProps } from '../navigation';
 import { FeedbackRow, RateRow } from './SupportRows';
 
-export function AboutScreen(): ReactNode {
+export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactNode {
   return (
     <Screen title="About">
       <View style={styles.identity}>
@@ -45,6 +46,11 @@ export function AboutScreen(): ReactNode {
       <RowGroup title="App">
         <FeedbackRow />
         <RateRow />
+        <ListRow
+          icon="code-slash-outline"
+          title="Open-source licences"
+          onPress={() => navigation.navigate('Licences')}
+        />
       </RowGroup>
     </Screen>
   );

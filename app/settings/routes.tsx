@@ -1,5 +1,6 @@
 import { Stack } from '../navigation';
 import { AboutScreen } from './AboutScreen';
+import { LicenceScreen, LicencesScreen, type LicenceNotice } from './LicenceScreens';
 import { LogoScreen } from './LogoScreen';
 import { SchoolNameScreen } from './SchoolNameScreen';
 import { SchoolYearScreen } from './SchoolYearScreen';
@@ -13,6 +14,8 @@ export type SettingsRoutes = {
   TermDates: undefined;
   SchoolYear: undefined;
   About: undefined;
+  Licences: undefined;
+  Licence: LicenceNotice;
 };
 
 export const settingsScreens = (
@@ -23,5 +26,7 @@ export const settingsScreens = (
     <Stack.Screen name="TermDates" component={TermDatesScreen} />
     <Stack.Screen name="SchoolYear" component={SchoolYearScreen} />
     <Stack.Screen name="About" component={AboutScreen} />
+    <Stack.Screen name="Licences" component={LicencesScreen} />
+    <Stack.Screen name="Licence" component={LicenceScreen} />
   </>
 );
