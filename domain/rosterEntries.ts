@@ -1,0 +1,169 @@
+import { findColumns, type RosterColumn, type TableStructure } from './rosterColumns';
+import { isNameHeader, parseHeader } from './rosterHeaders';
+import { CONJUNCTION, type ColumnMapping, type NameColumns } from './rosterMapping';
+import {
+  extractNameText,
+  hasListMarker,
+  hasStaffTitle,
+  isLabel,
+  isStaffRole,
+  removeListMarker,
+  splitFullName,
+} from './rosterNames';
+import { isMajority, isMultiCellRow, type Row } from './rosterTable';
+import { formatStudentName, type StudentName } from './student';
+
+export type Exclusion = 'heading' | 'notStudent' | 'noFirstName' | 'noName' | 'formerStudent';
+
+/** One line of the source, or one name of a line that has several. */
+export interface RosterEntry {
+  name: StudentName | null;
+  /** The cells that were read, when they hold more than the name. For display only. */
+  sourceText: string | null;
+  /** Why the entry is not counted as a student. */
+  exclusion: Exclusion | null;
+}
+
+const NUMBERED_NAME = /^(\D+) (\d{1,4})$/;
+
+function createEntry(name: StudentName | null, cells: string[]): RosterEntry {
+  const nonEmptyCells = cells.filter(Boolean);
+  const sourceText = nonEmptyCells.map(removeListMarker).join(' ');
+  if (!name) return { name, sourceText: nonEmptyCells.join(' '), exclusion: 'noName' };
+
+  const fullName = formatStudentName(name);
+  const isShortened = sourceText.replace(/[ ,]/g, '').length > fullName.replace(/ /g, '').length;
+  const isRepeatedHeader = nonEmptyCells.every((cell) => isNameHeader(parseHeader(cell)));
+  const entry = { name, sourceText: isShortened ? sourceText : null };
+  if (isRepeatedHeader || isLabel(fullName)) return { ...entry, exclusion: 'heading' };
+  return { ...entry, exclusion: hasStaffTitle(fullName) ? 'notStudent' : null };
+}
+
+function readFullName(cell: string, isSurnameFirst = false): RosterEntry {
+  const text = extractNameText(cell);
+  return createEntry(text ? splitFullName(text, isSurnameFirst) : null, [cell]);
+}
+
+function excludeEntry(entry: RosterEntry, exclusion: Exclusion): RosterEntry {
+  return { ...entry, exclusion: entry.exclusion ?? exclusion };
+}
+
+/** Returns the indexes to try for one name part: a blank preferred name falls back to the legal. */
+function listFallbackIndexes(columns: RosterColumn[], index: number | null): number[] {
+  const header = columns.find((column) => column.index === index)?.header;
+  if (index === null) return [];
+  if (!header || !isNameHeader(header)) return [index];
+  const alternatives = header.isNickname
+    ? findColumns(columns, 'firstName', 'fullName')
+    : findColumns(columns, header.field);
+  // A column with the same header belongs to another person, such as a guardian.
+  const fallbacks = alternatives.filter((column) => column.header?.priority !== header.priority);
+  return [index, ...fallbacks.map((column) => column.index)];
+}
+
+function createRowReader(
+  { columns, headerRow }: TableStructure,
+  { firstNameIndex, lastNameIndex }: NameColumns,
+): (row: Row) => RosterEntry {
+  const field = columns.find(({ index }) => index === firstNameIndex)?.header?.field;
+  const partIndexes = [firstNameIndex, lastNameIndex].map((index) =>
+    listFallbackIndexes(columns, index),
+  );
+
+  return (row) => {
+    const cells = partIndexes.map((indexes) => indexes.map((index) => row[index]).find(Boolean));
+    const [firstCell = '', lastCell = ''] = cells;
+    const [firstName, lastName] = [firstCell, lastCell].map(extractNameText);
+    if (!firstName && !lastName) return createEntry(null, row);
+    if (lastNameIndex === null && field !== 'firstName')
+      return readFullName(firstCell, field === 'surnameFirst');
+    if (firstName && (lastName || headerRow))
+      return createEntry({ firstName, lastName: lastName || null }, [firstCell, lastCell]);
+
+    const entry = createEntry(splitFullName(firstName || lastName || ''), [firstCell, lastCell]);
+    return headerRow ? excludeEntry(entry, 'noFirstName') : entry;
+  };
+}
+
+/** Returns the one-cell rows that a blank line separates from the top or bottom of a table. */
+function findDetachedRows({ bodyRows, headerRow }: TableStructure): Row[] {
+  const isTableRow = bodyRows.map(isMultiCellRow);
+  const nonBlankRows = bodyRows.filter((row) => row.length > 0);
+  if (!isMajority(nonBlankRows, isMultiCellRow)) return [];
+  const isBlank = bodyRows.map((row) => row.length === 0);
+  const titleEndIndex = headerRow ? -1 : isBlank.lastIndexOf(true, isTableRow.indexOf(true));
+  const footerIndex = isBlank.indexOf(true, isTableRow.lastIndexOf(true));
+  return bodyRows.filter(
+    (_, index) => index < titleEndIndex || (footerIndex !== -1 && index > footerIndex),
+  );
+}
+
+/** Returns a list's first line if it alone lacks a list marker, or it alone has a digit. */
+function findListTitleRows({ bodyRows, headerRow }: TableStructure): Row[] {
+  const [firstRow, ...laterRows] = bodyRows.filter((row) => row.length > 0);
+  if (headerRow || !firstRow || laterRows.length < 2) return [];
+  const isMarked = ([cell = '']: Row): boolean => hasListMarker(cell);
+  const hasDigit = (row: Row): boolean => /\d/.test(row.join(''));
+  const isTitle =
+    (!isMarked(firstRow) && laterRows.every(isMarked)) ||
+    (hasDigit(firstRow) && !isMarked(firstRow) && !laterRows.some(hasDigit));
+  return isTitle ? [firstRow] : [];
+}
+
+function readRows(structure: TableStructure, columnMapping: ColumnMapping): RosterEntry[] {
+  const { bodyRows, headerRow, columns, roleIndex } = structure;
+  const headingRows = new Set([...findDetachedRows(structure), ...findListTitleRows(structure)]);
+  const readRow = columnMapping === 'everyCell' ? null : createRowReader(structure, columnMapping);
+
+  function readEveryCell(row: Row): RosterEntry[] {
+    const cells = headerRow ? columns.map(({ index }) => row[index] ?? '') : row;
+    return cells
+      .flatMap((cell) => cell.split(CONJUNCTION))
+      .filter(Boolean)
+      .map((cell) => readFullName(cell));
+  }
+
+  // A header without a known name column may be a student's row, so it stays visible.
+  const isHeaderUnknown = headerRow && !columns.some(({ header }) => isNameHeader(header));
+  if (isHeaderUnknown) headingRows.add(headerRow);
+
+  return (isHeaderUnknown ? [headerRow, ...bodyRows] : bodyRows).flatMap((row) => {
+    if (row.length === 0) return [];
+    const entries = readRow ? [readRow(row)] : readEveryCell(row);
+    if (headingRows.has(row) || (readRow && isMultiCellRow(row) && row[0]?.endsWith(':')))
+      return entries.map((entry) => excludeEntry(entry, 'heading'));
+    if (roleIndex !== null && isStaffRole(row[roleIndex] ?? ''))
+      return entries.map((entry) => excludeEntry(entry, 'notStudent'));
+    return entries;
+  });
+}
+
+/** Restores the number in "Sam 2" when it is within the count of Sams, and so is not an id. */
+function restoreNamesakeNumbers(entries: RosterEntry[]): RosterEntry[] {
+  const countsByName = new Map<string, number>();
+  for (const { name } of entries) {
+    const fullName = name ? formatStudentName(name) : '';
+    countsByName.set(fullName, (countsByName.get(fullName) ?? 0) + 1);
+  }
+  return entries.map((entry) => {
+    const [text, fullName = '', number] = NUMBERED_NAME.exec(entry.sourceText ?? '') ?? [];
+    const namesakeCount = countsByName.get(fullName) ?? 0;
+    if (!text || namesakeCount < 2 || Number(number) > namesakeCount) return entry;
+    return { ...entry, name: splitFullName(text), sourceText: null };
+  });
+}
+
+/** Accounts for each non-blank row but a known header, so that no student is dropped unseen. */
+export function readEntries(
+  structure: TableStructure,
+  columnMapping: ColumnMapping,
+): RosterEntry[] {
+  const titleEntries = structure.titleRows
+    .filter((row) => row.length > 0)
+    .map((row): RosterEntry => {
+      const text = row.filter(Boolean).join(' ');
+      const name = isMultiCellRow(row) ? null : readFullName(text).name;
+      return { name, sourceText: text, exclusion: 'heading' };
+    });
+  return [...titleEntries, ...restoreNamesakeNumbers(readRows(structure, columnMapping))];
+}
