@@ -1,0 +1,45 @@
+import type { ReportLog } from '@/database/reportLogs';
+import type { Polarity } from '@/domain/polarity';
+import { formatStudentName } from '@/domain/student';
+import type { WallClock } from '@/domain/wallClock';
+
+/** One row of a report's log table. */
+export interface LogEntry {
+  id: number;
+  occurredAt: WallClock;
+  polarity: Polarity;
+  behaviourName: string;
+  categoryName: string;
+  isWholeClass: boolean;
+  /** One name per log in this entry. */
+  studentNames: string[];
+  note: string | null;
+}
+
+/** A log that was edited on its own no longer matches the rest of its batch. */
+function getEntryKey(log: ReportLog): string | number {
+  return log.batchId === null
+    ? log.rowId
+    : JSON.stringify([log.batchId, log.occurredAt, log.behaviourTypeId, log.polarity, log.note]);
+}
+
+/** Merges the logs of each whole-class log. `logs` is oldest first; the result is newest first. */
+export function buildLogEntries(logs: ReportLog[], includeNotes: boolean): LogEntry[] {
+  const entries = new Map<string | number, LogEntry>();
+  for (const log of logs) {
+    const key = getEntryKey(log);
+    const entry = entries.get(key) ?? {
+      id: log.rowId,
+      occurredAt: log.occurredAt,
+      polarity: log.polarity,
+      behaviourName: log.behaviourName,
+      categoryName: log.categoryName,
+      isWholeClass: log.batchId !== null,
+      studentNames: [],
+      note: includeNotes ? log.note : null,
+    };
+    entry.studentNames.push(formatStudentName(log));
+    entries.set(key, entry);
+  }
+  return [...entries.values()].reverse();
+}
