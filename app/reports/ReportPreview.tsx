@@ -1,0 +1,97 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { Typography } from '@/components/ui/Typography';
+import type { GeneratedReport } from '@/reports/generateReport';
+import { PAPER_SIZE_LABELS } from '@/reports/paperSize';
+import { spacing } from '@/theme/metrics';
+
+import { SectionPreview } from './SectionPreview';
+import { useFileDelivery } from './useFileDelivery';
+
+interface SectionPagerProps {
+  index: number;
+  sectionCount: number;
+  onChange(index: number): void;
+}
+
+function SectionPager({ index, sectionCount, onChange }: SectionPagerProps): ReactNode {
+  return (
+    <View style={styles.pager}>
+      <IconButton
+        icon="arrow-back"
+        label="Previous student"
+        disabled={index === 0}
+        onPress={() => onChange(index - 1)}
+      />
+      <Typography aria-live="polite" variant="secondaryStrong" isCentered style={styles.position}>
+        Student {index + 1} of {sectionCount}
+      </Typography>
+      <IconButton
+        icon="arrow-forward"
+        label="Next student"
+        disabled={index === sectionCount - 1}
+        onPress={() => onChange(index + 1)}
+      />
+    </View>
+  );
+}
+
+export function ReportPreview({ report, file }: GeneratedReport): ReactNode {
+  const [index, setIndex] = useState(0);
+  const { run: deliverFile, isPending } = useFileDelivery(() => file);
+  const section = report.sections[index];
+  const sectionCount = report.sections.length;
+  return (
+    <Screen
+      title="Preview"
+      subtitle={`PDF on ${PAPER_SIZE_LABELS[report.paperSize]} paper`}
+      hasOwnList
+      footer={
+        <View style={styles.buttons}>
+          <Button
+            label="Print"
+            variant="secondary"
+            disabled={isPending}
+            style={styles.button}
+            onPress={() => deliverFile('print')}
+          />
+          <Button
+            label="Save"
+            variant="secondary"
+            disabled={isPending}
+            style={styles.button}
+            onPress={() => deliverFile('save')}
+          />
+          <Button
+            label="Share"
+            icon="share-outline"
+            disabled={isPending}
+            style={styles.button}
+            onPress={() => deliverFile('share')}
+          />
+        </View>
+      }
+    >
+      {sectionCount > 1 && (
+        <SectionPager index={index} sectionCount={sectionCount} onChange={setIndex} />
+      )}
+      {section && <SectionPreview key={index} report={report} section={section} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.md,
+  },
+  position: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, paddingHorizontal: spacing.md },
+});
