@@ -1,53 +1,66 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { createBackupManager, type BackupManager } from '@/backup/backupManager';
 import { useServices } from '@/contexts/services';
 import type { Database } from '@/database/connection';
-import { DatabaseTooNewError, openDatabase } from '@/database/openDatabase';
+import { openDatabase } from '@/database/openDatabase';
 
+import { RecoveryNavigator } from './backup/RecoveryNavigator';
 import { ErrorBoundary } from './ErrorBoundary';
-import { FailureScreen } from './FailureScreen';
 import { Session } from './Session';
 
-type OpenResult = { database: Database } | { error: unknown };
+type OpenResult = { database: Database; backupManager: BackupManager } | { error: unknown };
 
 /** Opens the database behind the splash screen, then shows the app or the failure. */
 export function DatabaseGate(): ReactNode {
-  const { databaseFile, createId } = useServices();
+  const services = useServices();
   const [result, setResult] = useState<OpenResult | null>(null);
+  const [restoreCount, setRestoreCount] = useState(0);
 
   useEffect(() => {
     if (result) {
       SplashScreen.hide();
       return;
     }
-    openDatabase(databaseFile, createId).then(
-      (database) => setResult({ database }),
+    openDatabase(services.databaseFile, services.createId).then(
+      (database) => setResult({ database, backupManager: createBackupManager(database, services) }),
       (error: unknown) => setResult({ error }),
     );
-  }, [result, databaseFile, createId]);
+  }, [result, services]);
+
+  function restartSession(): void {
+    setRestoreCount((count) => count + 1);
+  }
 
   if (!result) return null;
-  if ('database' in result) {
+  if ('error' in result) {
     return (
-      <ErrorBoundary>
-        <Session database={result.database} />
-      </ErrorBoundary>
+      <RecoveryNavigator
+        error={result.error}
+        onRetry={() => setResult(null)}
+        onRestored={() => {
+          restartSession();
+          setResult(null);
+        }}
+      />
     );
   }
 
-  const isTooNew = result.error instanceof DatabaseTooNewError;
   return (
-    <FailureScreen
-      title={isTooNew ? 'Update Chalktally' : 'Couldn’t open your records'}
-      message={
-        isTooNew
-          ? 'Your records were saved by a newer version. Nothing has been deleted. Update the app to open them.'
-          : 'Nothing has been deleted. Check that your phone has free storage, then try again.'
-      }
-    >
-      <Button label="Retry" onPress={() => setResult(null)} />
-    </FailureScreen>
+    <ErrorBoundary key={restoreCount}>
+      <Session
+        {...result}
+        followsRestore={restoreCount > 0}
+        onRestored={restartSession}
+        onCorruption={(error) => {
+          const showFailure = (): void => {
+            setRestoreCount(0);
+            setResult({ error });
+          };
+          result.database.close().then(showFailure, showFailure);
+        }}
+      />
+    </ErrorBoundary>
   );
 }

@@ -1,9 +1,9 @@
 import type { SqlValue } from '@/services/types';
 
-import type { SqlExecutor } from './connection';
+import { selectOne, type SqlExecutor } from './connection';
 import { TABLE_COLUMNS, type TableName, type TableRows } from './tables';
 
-const INSERT_CHUNK_SIZE = 2000;
+const CHUNK_ROW_COUNT = 2000;
 
 /** Returns an SQL expression that encodes one row of `table` as the JSON of its domain object. */
 function buildJsonObjectSql(table: TableName): string {
@@ -37,17 +37,44 @@ export async function findRow<Table extends TableName>(
   return row ?? null;
 }
 
+export interface JsonChunk {
+  /** JSON objects separated by a comma and a line feed. */
+  json: string;
+  /** The UTF-8 length of `json`. */
+  byteCount: number;
+  lastRowid: number;
+}
+
+/** Returns the next rows after `afterRowid` as JSON that SQLite encoded, or null at the end. */
+export async function selectJsonChunk(
+  executor: SqlExecutor,
+  table: TableName,
+  afterRowid: number,
+): Promise<JsonChunk | null> {
+  const chunk = await selectOne<JsonChunk | { json: null }>(
+    executor,
+    `SELECT json, octet_length(json) AS byteCount, lastRowid FROM (
+       SELECT group_concat(${buildJsonObjectSql(table)}, ',\n') AS json, max(rowid) AS lastRowid
+       FROM (SELECT rowid, * FROM ${table} WHERE rowid > ? ORDER BY rowid LIMIT ${CHUNK_ROW_COUNT}))`,
+    [afterRowid],
+  );
+  return chunk.json === null ? null : chunk;
+}
+
 /** Binds one JSON array per chunk, which avoids three native calls per row. */
 export async function insertRows<Table extends TableName>(
   executor: SqlExecutor,
   table: Table,
   rows: TableRows[Table][],
+  onChunkInserted?: (rowCount: number) => void,
 ): Promise<void> {
   const columns = Object.keys(TABLE_COLUMNS[table]);
   const values = columns.map((column) => `value ->> '${column}'`);
   const sql = `INSERT INTO ${table} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM json_each(?)`;
-  for (let offset = 0; offset < rows.length; offset += INSERT_CHUNK_SIZE) {
-    await executor.execute(sql, [JSON.stringify(rows.slice(offset, offset + INSERT_CHUNK_SIZE))]);
+  for (let offset = 0; offset < rows.length; offset += CHUNK_ROW_COUNT) {
+    const chunk = rows.slice(offset, offset + CHUNK_ROW_COUNT);
+    await executor.execute(sql, [JSON.stringify(chunk)]);
+    onChunkInserted?.(chunk.length);
   }
 }
 

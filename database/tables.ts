@@ -15,6 +15,15 @@ export interface TableRows {
 
 export type TableName = keyof TableRows;
 
+/** Every table except the single-row `settings`. A table follows those that it references. */
+export const RECORD_TABLES = [
+  'classes',
+  'students',
+  'categories',
+  'behaviourTypes',
+  'logs',
+] as const satisfies TableName[];
+
 type ColumnTypes<Row> = {
   [Column in keyof Row]: Row[Column] extends boolean ? 'boolean' : 'scalar';
 };

@@ -1,0 +1,69 @@
+import { deleteLogoFile, writeLogoFile } from '@/database/logo';
+import { hasUserData, replaceRecords, type ProgressListener } from '@/database/records';
+import { getSettings, updateSettings } from '@/database/settings';
+import { exceedsSizeLimit, type BackupDocument } from '@/domain/backupFile';
+import type { StoredBackup } from '@/domain/storedBackup';
+
+import { deleteBackup, rotateBackups } from './backupDirectory';
+import type { BackupDependencies, RestoreOptions } from './types';
+import { writeBackupFile } from './writeBackup';
+
+/** The "Before restore" backup failed, and nothing was changed. */
+export class SafetyBackupError extends Error {
+  constructor(cause: unknown) {
+    super('The before-restore backup failed', { cause });
+  }
+}
+
+/** Resolves to null for an empty install, whose backup would only displace a useful one. */
+async function writeSafetyBackup(dependencies: BackupDependencies): Promise<StoredBackup | null> {
+  try {
+    if (!(await hasUserData(dependencies.database))) return null;
+    const backup = await writeBackupFile(dependencies, 'before-restore');
+    if (!exceedsSizeLimit(backup.byteCount)) return backup;
+    await deleteBackup(dependencies.files, backup);
+    throw new Error(`${backup.byteCount} bytes exceed the size limit`);
+  } catch (error) {
+    throw new SafetyBackupError(error);
+  }
+}
+
+async function replaceData(
+  { database, files, createId }: BackupDependencies,
+  document: BackupDocument,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const { logoBase64 } = document;
+  const logoPath = logoBase64 ? await writeLogoFile(files, createId, logoBase64) : null;
+  // The schedule and the backup dates belong to this phone, and the file's `logoPath` is untrusted.
+  const { backupSchedule, lastBackupAt, ...restoredSettings } = document.settings;
+  let unusedLogoPath = logoPath;
+  try {
+    unusedLogoPath = await database.runInTransaction(async (transaction) => {
+      const previousSettings = await getSettings(transaction);
+      await replaceRecords(transaction, document, onProgress);
+      await updateSettings(transaction, { ...restoredSettings, logoPath });
+      return previousSettings.logoPath;
+    });
+  } finally {
+    // A leftover file must not make a committed restore look like a failed one.
+    await deleteLogoFile(files, unusedLogoPath).catch(() => undefined);
+  }
+}
+
+/** Replaces all data with `document`. A rejection leaves the data and the backups as they were. */
+export async function restoreBackup(
+  dependencies: BackupDependencies,
+  document: BackupDocument,
+  { skipsSafetyBackup, onProgress }: RestoreOptions = {},
+): Promise<void> {
+  const safetyBackup = skipsSafetyBackup ? null : await writeSafetyBackup(dependencies);
+  try {
+    await replaceData(dependencies, document, onProgress);
+  } catch (error) {
+    if (safetyBackup) await deleteBackup(dependencies.files, safetyBackup);
+    throw error;
+  }
+  // Rotation follows the commit, because `document` may come from the backup that it deletes.
+  if (safetyBackup) await rotateBackups(dependencies.files, safetyBackup);
+}

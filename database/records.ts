@@ -1,0 +1,71 @@
+import type { BackupDocument, RecordCounts } from '@/domain/backupFile';
+import type { InstantInterval } from '@/domain/backupSchedule';
+
+import { selectOne, type SqlExecutor } from './connection';
+import { insertRows } from './rows';
+import { RECORD_TABLES } from './tables';
+
+/** `fraction` is from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
+
+async function hasRows(
+  executor: SqlExecutor,
+  query: string,
+  parameters: string[] = [],
+): Promise<boolean> {
+  return (await executor.selectAll(`${query} LIMIT 1`, parameters)).length > 0;
+}
+
+export function hasClasses(executor: SqlExecutor): Promise<boolean> {
+  return hasRows(executor, 'SELECT 1 FROM classes');
+}
+
+/** True if the teacher has entered a class, a library change or a school detail. */
+export function hasUserData(executor: SqlExecutor): Promise<boolean> {
+  return hasRows(
+    executor,
+    `SELECT 1 FROM classes
+     UNION ALL SELECT 1 FROM categories WHERE modified OR isCustom
+     UNION ALL SELECT 1 FROM behaviourTypes WHERE modified OR templateKey IS NULL
+     UNION ALL SELECT 1 FROM settings
+       WHERE schoolName <> '' OR coalesce(logoPath, termStart, termEnd) IS NOT NULL`,
+  );
+}
+
+/** Scans from the latest log, which is the end nearest to a match. */
+export function hasLogCreatedIn(
+  executor: SqlExecutor,
+  { after, until }: InstantInterval,
+): Promise<boolean> {
+  const query = 'SELECT 1 FROM logs WHERE createdAt > ? AND createdAt <= ? ORDER BY rowid DESC';
+  return hasRows(executor, query, [after, until]);
+}
+
+/** Includes archived classes and students. */
+export function countRecords(executor: SqlExecutor): Promise<RecordCounts> {
+  return selectOne(
+    executor,
+    `SELECT (SELECT count(*) FROM classes) AS classCount,
+       (SELECT count(*) FROM students) AS studentCount,
+       (SELECT count(*) FROM logs) AS logCount`,
+  );
+}
+
+/** Replaces every row of the record tables with those of `document`, in the document's order. */
+export async function replaceRecords(
+  transaction: SqlExecutor,
+  document: BackupDocument,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  for (const table of [...RECORD_TABLES].reverse()) {
+    await transaction.execute(`DELETE FROM ${table}`);
+  }
+  const totalCount = RECORD_TABLES.reduce((sum, table) => sum + document[table].length, 0);
+  let insertedCount = 0;
+  for (const table of RECORD_TABLES) {
+    await insertRows(transaction, table, document[table], (rowCount) => {
+      insertedCount += rowCount;
+      onProgress?.(insertedCount / totalCount);
+    });
+  }
+}
