@@ -1,10 +1,26 @@
 import type { Database } from '@/database/connection';
 import { assertDatabaseIntegrity } from '@/database/corruption';
 import { openDatabase } from '@/database/openDatabase';
-import type { DeviceServices } from '@/services/types';
+import { BYTES_PER_MEGABYTE, type BackupDocument } from '@/domain/backupFile';
+import type { DeviceServices, FileStore } from '@/services/types';
 
+import { TEMPORARY_PATH } from './backupDirectory';
 import { restoreBackup } from './restoreBackup';
 import type { RestoreTarget } from './types';
+
+/** A log takes about 500 bytes with its index entries, and as much again in the WAL. */
+const LOGS_PER_MEGABYTE = 1000;
+
+/** Writes and deletes a file as large as the database that `document` needs. */
+async function assertFreeStorage(files: FileStore, document: BackupDocument): Promise<void> {
+  const megabyteCount = 1 + Math.ceil(document.logs.length / LOGS_PER_MEGABYTE);
+  const chunks = Array<string>(megabyteCount).fill('0'.repeat(BYTES_PER_MEGABYTE));
+  try {
+    await files.writeText(TEMPORARY_PATH, chunks);
+  } finally {
+    await files.deleteFile(TEMPORARY_PATH);
+  }
+}
 
 async function openIntactDatabase({ databaseFile, createId }: DeviceServices): Promise<Database> {
   const database = await openDatabase(databaseFile, createId);
@@ -18,11 +34,16 @@ async function openIntactDatabase({ databaseFile, createId }: DeviceServices): P
 }
 
 /** Opens the existing database if its failure was transient, and otherwise renames it first. */
-async function openOrReplaceDatabase(services: DeviceServices): Promise<Database> {
-  const { databaseFile, createId } = services;
+async function openOrReplaceDatabase(
+  services: DeviceServices,
+  document: BackupDocument,
+): Promise<Database> {
+  const { databaseFile, files, createId } = services;
   try {
     return await openIntactDatabase(services);
   } catch {
+    // A full disk stops an intact database from opening, and would also fail its replacement.
+    await assertFreeStorage(files, document);
     await databaseFile.renameWithSuffix(`.replaced-${createId()}`);
     return openDatabase(databaseFile, createId);
   }
@@ -33,7 +54,7 @@ export function createRecoveryTarget(services: DeviceServices): RestoreTarget {
   return {
     countRecords: async () => null,
     async restore(document, options) {
-      const database = await openOrReplaceDatabase(services);
+      const database = await openOrReplaceDatabase(services, document);
       try {
         await restoreBackup({ ...services, database }, document, options);
       } finally {

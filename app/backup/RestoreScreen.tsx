@@ -58,7 +58,9 @@ export function RestoreFlow({ fileName }: { fileName?: string }): ReactNode {
   const { files, documentPicker } = useServices();
   const target = useRestoreTarget();
   const backupsQuery = useStoredBackups();
-  const [step, setStep] = useState<Step>({ name: fileName === undefined ? 'choose' : 'check' });
+  const [step, setStep] = useState<Step>(
+    fileName === undefined ? { name: 'choose' } : { name: 'check' },
+  );
 
   /** `readDocument` resolves to null if the teacher cancels. */
   async function resolveStep(readDocument: () => Promise<BackupDocument | null>): Promise<Step> {
