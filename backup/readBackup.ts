@@ -1,4 +1,4 @@
-import { utf8toString } from '@exodus/bytes/utf8.js';
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
 import {
   BackupRejectedError,
@@ -13,7 +13,7 @@ import { getBackupPath } from './backupDirectory';
 /** The decoder is strict, so that a corrupt byte never becomes U+FFFD in a name. */
 function decodeText(bytes: Uint8Array): string {
   try {
-    return utf8toString(bytes);
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (cause) {
     throw new BackupRejectedError('invalid', 'The file is not UTF-8', { cause });
   }
