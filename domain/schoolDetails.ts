@@ -30,13 +30,13 @@ export const termDatesSchema = z
     termEnd: termEnd || null,
   }));
 
-/** Formats "2 Nov – 18 Dec" for a term that contains `today`, and adds the years to any other. */
+/** Formats "2 Nov – 18 Dec" for a term of several days that contains `today`, else with years. */
 export function formatTermDates(
   { termStart, termEnd }: Pick<Settings, 'termStart' | 'termEnd'>,
   today: CalendarDate,
 ): string | null {
   if (!termStart || !termEnd) return null;
-  if (today < termStart || today > termEnd)
+  if (today < termStart || today > termEnd || termStart === termEnd)
     return formatDateRange(createDateRange(termStart, termEnd));
   return [termStart, termEnd].map((date) => formatCalendarDate(date, 'dayMonth')).join(' – ');
 }

@@ -20,7 +20,7 @@ import {
   STORE,
   type BillingMessage,
 } from './billingText';
-import { PlanPicker } from './PlanPicker';
+import { PlanPicker, PlanPickerPlaceholder } from './PlanPicker';
 import { PlusFeatures } from './PlusFeatures';
 
 const PURCHASE_CANCELLED: BillingMessage = {
@@ -101,6 +101,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
     <Screen title="Chalktally Plus" subtitle="See more in every log" footer={footer}>
       <LapseNotice />
       <PlusFeatures />
+      {plans.isPending && <PlanPickerPlaceholder />}
       {plans.data && plan && (
         <PlanPicker
           plans={plans.data}

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import type { Plan, PlanId } from '@/billing/types';
 import { createStyles } from '@/components/ui/createStyles';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
+import { usePalette } from '@/contexts/palette';
 import { radius, spacing } from '@/theme/metrics';
 
 import { formatPlanPrice, PLAN_TEXT } from './billingText';
@@ -54,6 +55,16 @@ export function PlanPicker({ plans, selectedId, disabled, onSelect }: PlanPicker
   );
 }
 
+export function PlanPickerPlaceholder(): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  return (
+    <View style={styles.placeholder}>
+      <ActivityIndicator aria-label="Loading" size="large" color={palette.primary} />
+    </View>
+  );
+}
+
 const useStyles = createStyles((palette) => ({
   plans: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   // The plans stack when a long price or large text does not fit beside the other.
@@ -65,6 +76,12 @@ const useStyles = createStyles((palette) => ({
     borderRadius: radius.card,
     borderWidth: 2,
     borderColor: palette.surface,
+    backgroundColor: palette.surface,
+  },
+  placeholder: {
+    minHeight: 100,
+    justifyContent: 'center',
+    borderRadius: radius.card,
     backgroundColor: palette.surface,
   },
   selectedPlan: { borderColor: palette.primary },

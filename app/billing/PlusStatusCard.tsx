@@ -46,9 +46,10 @@ function StatusButton({ status }: { status: PlusStatus }): ReactNode {
 
 export function PlusStatusCard({ status }: { status: PlusStatus }): ReactNode {
   const today = useToday();
+  const hasLongText = status.state === 'lapsed' || status.state === 'unverified';
   return (
     <Card style={styles.card}>
-      <View accessible style={styles.summary}>
+      <View accessible style={[styles.summary, hasLongText && styles.fullLine]}>
         <IconTile name="sparkles" tone="premium" size={44} />
         <View style={styles.text}>
           <Typography variant="bodyStrong">Chalktally Plus</Typography>
@@ -72,6 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  fullLine: { flexBasis: '100%' },
   text: { flex: 1 },
   button: { flexGrow: 1 },
 });

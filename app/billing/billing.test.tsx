@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addHours } from 'date-fns';
+import { addHours, milliseconds } from 'date-fns';
 
 import { checkIsPlus } from '@/billing/entitlement';
 import { createFakeBilling, FAKE_LICENCE_CODES, SLOW_RESPONSE_MS } from '@/dev/fakeBilling';
@@ -198,6 +198,26 @@ describe('refresh', () => {
     await app.enterForeground();
 
     expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
+  });
+
+  test('a screen that mounts later has Plus without another read', async () => {
+    const app = await openSettings('purchased');
+    await press('Back');
+    app.services.databaseFile.setFault({ sqlFragment: 'FROM entitlement', effect: 'hang' });
+
+    await press('Settings');
+
+    expect(screen.getByLabelText('Logo, Not set')).toBeOnTheScreen();
+  });
+
+  test('an app that stays open locks at midnight once the cache is too old', async () => {
+    const app = await openSettings('purchased');
+    app.billing.setState('unreachable');
+
+    app.advanceClock(31 * 24);
+    await advanceTime(milliseconds({ days: 1 }));
+
+    expect(screen.getByLabelText('Logo, Plus')).toBeOnTheScreen();
   });
 
   async function expireCache() {
