@@ -64,7 +64,7 @@ export function buildHeatmap(loggedCells: HeatmapCell[]): Heatmap {
 
 /** "Mon". */
 export function formatShortWeekday(weekday: number): string {
-  return `${WEEKDAY_NAMES[weekday]}`.slice(0, 3);
+  return formatPluralWeekday(weekday).slice(0, 3);
 }
 
 /** "08:00". */
@@ -72,9 +72,19 @@ export function formatHour(hour: number): string {
   return `${String(hour % 24).padStart(2, '0')}:00`;
 }
 
+/** "Fridays". */
+export function formatPluralWeekday(weekday: number): string {
+  return `${WEEKDAY_NAMES[weekday]}s`;
+}
+
+/** "14:00–15:00". */
+export function formatHourSpan(hour: number): string {
+  return `${formatHour(hour)}–${formatHour(hour + 1)}`;
+}
+
 /** "Fridays, 14:00–15:00". */
 export function formatTimeSlot({ weekday, hour }: TimeSlot): string {
-  return `${WEEKDAY_NAMES[weekday]}s, ${formatHour(hour)}–${formatHour(hour + 1)}`;
+  return `${formatPluralWeekday(weekday)}, ${formatHourSpan(hour)}`;
 }
 
 /** "14 logs", or with a `polarity`, "14 negative logs". */

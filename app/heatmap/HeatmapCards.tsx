@@ -1,24 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { formatLogCount, formatTimeSlot, type Heatmap, type TimeSlot } from '@/domain/heatmap';
+import { formatLogCount, formatTimeSlot } from '@/domain/heatmap';
 import type { Polarity } from '@/domain/polarity';
 import { formatCount } from '@/domain/text';
-import { spacing } from '@/theme/metrics';
 
-import { HeatmapGrid } from './HeatmapGrid';
+import { HeatmapGrid, type HeatmapGridProps } from './HeatmapGrid';
 
-interface HeatmapCardsProps {
-  heatmap: Heatmap;
-  polarity: Polarity | null;
-  onSelect?(slot: TimeSlot): void;
-}
-
-function BusiestSlotRow({ heatmap, polarity, onSelect }: HeatmapCardsProps): ReactNode {
+function BusiestSlotRow({ heatmap, polarity, onSelect }: HeatmapGridProps): ReactNode {
   const [busiestCell, ...tiedCells] = heatmap.busiestCells;
   if (!busiestCell) return null;
   const { logCount, ...slot } = busiestCell;
@@ -37,17 +28,11 @@ function BusiestSlotRow({ heatmap, polarity, onSelect }: HeatmapCardsProps): Rea
 }
 
 /** The sentence that names the busiest slot, and the grid. */
-export function HeatmapCards(props: HeatmapCardsProps): ReactNode {
+export function HeatmapCards(props: HeatmapGridProps): ReactNode {
   return (
     <>
       <BusiestSlotRow {...props} />
-      <Card style={styles.gridCard}>
-        <HeatmapGrid {...props} />
-      </Card>
+      <HeatmapGrid {...props} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  gridCard: { paddingVertical: spacing.md, paddingHorizontal: 10 },
-});

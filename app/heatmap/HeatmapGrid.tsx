@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
 import { createStyles } from '@/components/ui/createStyles';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
@@ -19,7 +20,7 @@ import { HeatmapDrawing, type CellSize } from './HeatmapDrawing';
 
 const MAX_TEXT_SCALE = 2;
 
-interface HeatmapGridProps {
+export interface HeatmapGridProps {
   heatmap: Heatmap;
   polarity: Polarity | null;
   /** Without it the cells are not controls. */
@@ -65,51 +66,62 @@ export function HeatmapGrid({ heatmap, polarity, onSelect }: HeatmapGridProps): 
     width: Math.max(minCellSize, Math.floor(availableWidth / heatmap.weekdays.length)),
     height: minCellSize,
   };
+  const isScrollable =
+    availableWidth > 0 && cellSize.width * heatmap.weekdays.length > availableWidth;
 
   return (
-    <View style={styles.row}>
-      <View aria-hidden style={styles.hours}>
-        {heatmap.rows.map(({ hour }) => (
-          <View key={hour} style={[styles.hour, { height: cellSize.height }]}>
-            <Typography variant="caption" color="textSecondary" isNumeric>
-              {formatHour(hour)}
-            </Typography>
-          </View>
-        ))}
-      </View>
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        persistentScrollbar
-        onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}
-      >
-        <View>
-          <View aria-hidden style={[styles.row, styles.weekdays]}>
-            {heatmap.weekdays.map((weekday) => (
-              <Typography
-                key={weekday}
-                variant="captionStrong"
-                color="textSecondary"
-                isCentered
-                style={{ width: cellSize.width }}
-              >
-                {formatShortWeekday(weekday)}
+    <Card style={styles.card}>
+      {isScrollable && (
+        <Typography variant="caption" color="textSecondary" isCentered>
+          Swipe sideways for more days
+        </Typography>
+      )}
+      <View style={styles.row}>
+        <View aria-hidden style={styles.hours}>
+          {heatmap.rows.map(({ hour }) => (
+            <View key={hour} style={[styles.hour, { height: cellSize.height }]}>
+              <Typography variant="caption" color="textSecondary" isNumeric>
+                {formatHour(hour)}
               </Typography>
-            ))}
-          </View>
-          <View>
-            <View aria-hidden>
-              <HeatmapDrawing {...{ heatmap, polarity, cellSize, textScale }} />
             </View>
-            {onSelect && <CellButtons {...{ heatmap, polarity, cellSize, onSelect }} />}
-          </View>
+          ))}
         </View>
-      </ScrollView>
-    </View>
+        <ScrollView
+          horizontal
+          alwaysBounceHorizontal={false}
+          persistentScrollbar
+          onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}
+        >
+          <View>
+            <View aria-hidden style={[styles.row, styles.weekdays]}>
+              {heatmap.weekdays.map((weekday) => (
+                <Typography
+                  key={weekday}
+                  variant="captionStrong"
+                  color="textSecondary"
+                  isCentered
+                  style={{ width: cellSize.width }}
+                >
+                  {formatShortWeekday(weekday)}
+                </Typography>
+              ))}
+            </View>
+            <View>
+              <View aria-hidden>
+                <HeatmapDrawing {...{ heatmap, polarity, cellSize, textScale }} />
+              </View>
+              {onSelect && <CellButtons {...{ heatmap, polarity, cellSize, onSelect }} />}
+            </View>
+          </View>
+        </ScrollView>
+      </View>
+    </Card>
   );
 }
 
 const useStyles = createStyles((palette) => ({
+  // Five columns of the minimum touch size fit a window of 320 points.
+  card: { gap: spacing.sm, paddingVertical: spacing.md, paddingHorizontal: 10 },
   row: { flexDirection: 'row' },
   hours: { justifyContent: 'flex-end', paddingRight: spacing.xs },
   hour: { justifyContent: 'center' },

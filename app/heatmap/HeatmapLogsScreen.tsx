@@ -5,7 +5,7 @@ import { Screen } from '@/components/ui/Screen';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { Typography } from '@/components/ui/Typography';
 import { formatDateRange } from '@/domain/dateRange';
-import { formatTimeSlot } from '@/domain/heatmap';
+import { formatHourSpan, formatPluralWeekday } from '@/domain/heatmap';
 import { POLARITY_LABELS } from '@/domain/polarity';
 import { joinDetails } from '@/domain/text';
 
@@ -17,7 +17,11 @@ export function HeatmapLogsScreen({ navigation, route }: ScreenProps<'HeatmapLog
   const { subject, filter } = route.params;
   const kind = filter.polarity ? POLARITY_LABELS[filter.polarity] : 'All';
   return (
-    <Screen title={formatTimeSlot(filter.slot)} subtitle={subject} hasOwnList>
+    <Screen
+      title={formatPluralWeekday(filter.slot.weekday)}
+      subtitle={joinDetails([formatHourSpan(filter.slot.hour), subject])}
+      hasOwnList
+    >
       <LogList
         filter={filter}
         header={

@@ -88,7 +88,12 @@ function LogEditForm({
     <Screen
       title={TITLE}
       subtitle={joinDetails([name, log.className])}
-      footer={<SaveFooter action={saveAction} disabled={!!noteError || !!timeError} />}
+      footer={
+        <SaveFooter
+          action={{ ...saveAction, isPending: editLogs.isPending }}
+          disabled={!!noteError || !!timeError}
+        />
+      }
     >
       {batchLogs.length > 1 && (
         <Notice

@@ -59,31 +59,35 @@ export function LogEntryRow({ entry, scope, isExpanded, onPress }: LogEntryRowPr
   const time = getTimeOfDay(occurredAt);
   return (
     <Touchable
-      label={[title, details, note, time, polarity].filter(Boolean).join(', ')}
+      label={[title, time, details, note, polarity].filter(Boolean).join(', ')}
       aria-expanded={isExpanded}
       onPress={onPress}
       style={styles.row}
     >
       <Icon name={POLARITY_ICONS[polarity]} color={polarity} size={ICON_SIZE} />
       <View style={styles.text}>
-        <Typography variant="bodyStrong">{title}</Typography>
-        {details !== '' && (
-          <Typography variant="secondary" color="textSecondary">
-            {details}
+        <View style={styles.line}>
+          <Typography variant="bodyStrong" style={styles.lineText}>
+            {title}
           </Typography>
+          <Typography variant="secondary" color="textSecondary" isNumeric>
+            {time}
+          </Typography>
+        </View>
+        {details !== '' && (
+          <View style={styles.line}>
+            <Typography variant="secondary" color="textSecondary" style={styles.lineText}>
+              {details}
+            </Typography>
+            {isExpanded !== undefined && (
+              <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="primary" size={18} />
+            )}
+          </View>
         )}
         {note !== null && (
           <Typography variant="secondary" numberOfLines={MAX_NOTE_LINES}>
             {note}
           </Typography>
-        )}
-      </View>
-      <View style={styles.trailing}>
-        <Typography variant="secondary" color="textSecondary" isNumeric>
-          {time}
-        </Typography>
-        {isExpanded !== undefined && (
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="primary" size={18} />
         )}
       </View>
     </Touchable>
@@ -99,5 +103,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1, gap: 2 },
-  trailing: { alignItems: 'flex-end', gap: spacing.xs, paddingTop: 1 },
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  lineText: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { QueryView } from '@/components/QueryView';
 import { useListProps } from '@/components/ui/Screen';
@@ -44,21 +44,28 @@ export function LogList({ filter, header, emptyState }: LogListProps): ReactNode
       data={isError ? [] : items}
       keyExtractor={({ entry }) => entry.key}
       renderItem={({ item }) => (
-        <LogEntryItem
-          {...item}
-          scope={scope}
-          isExpanded={expandedKeys.includes(item.entry.key)}
-          onToggle={toggleEntry}
-        />
+        <View style={query.isPlaceholderData && styles.outdated}>
+          <LogEntryItem
+            {...item}
+            scope={scope}
+            isExpanded={expandedKeys.includes(item.entry.key)}
+            onToggle={toggleEntry}
+          />
+        </View>
       )}
       ListHeaderComponent={<>{header}</>}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={<QueryView query={query}>{() => emptyState}</QueryView>}
       initialNumToRender={14}
+      windowSize={9}
       keyboardDismissMode="on-drag"
       onEndReached={loadNextPage}
     />
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+  // The rows of the previous filter, while those of the current one load.
+  outdated: { opacity: 0.4 },
+});

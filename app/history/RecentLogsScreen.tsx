@@ -35,7 +35,7 @@ export function RecentLogsScreen({ navigation }: ScreenProps<'RecentLogs'>): Rea
       <StateMessage
         icon="search-outline"
         title="No logs match"
-        message="Try another word, or look in all your logs."
+        message="Try a different search or filter."
       >
         <Button label="Show all logs" variant="secondary" onPress={clearFilters} />
       </StateMessage>

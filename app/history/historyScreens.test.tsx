@@ -39,7 +39,7 @@ describe('Recent Logs', () => {
     await press('7B');
     await press('Negative');
 
-    expect(listRowLabels()).toEqual(['Late, Chloé Martin, 10:00, negative']);
+    expect(listRowLabels()).toEqual(['Late, 10:00, Chloé Martin, negative']);
   });
 
   test('a search keeps the rows until typing pauses', async () => {
@@ -49,7 +49,7 @@ describe('Recent Logs', () => {
     expect(listRowLabels()).toHaveLength(3);
     await advanceTime(300);
 
-    expect(listRowLabels()).toEqual(['Late, Chloé Martin, 7B, 10:00, negative']);
+    expect(listRowLabels()).toEqual(['Late, 10:00, Chloé Martin · 7B, negative']);
   });
 
   test('a search without a match offers to show all logs', async () => {
@@ -90,7 +90,7 @@ describe('Log Edit', () => {
       await school.addLog(students[0], 'On task', TIME);
       await arrange(school);
     });
-    await press(/^On task, Aisha Khan/);
+    await press(/^On task, 10:00, Aisha Khan/);
     return app;
   }
 

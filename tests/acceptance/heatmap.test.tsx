@@ -49,7 +49,7 @@ test('the polarity filter applies to the cells and to the day list', async () =>
   await press('Negative');
   await press('Fridays, 14:00–15:00, 1 negative log');
 
-  expect(screen.getByLabelText('Late, Aisha Khan, 14:10, negative')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Late, 14:10, Aisha Khan, negative')).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^On task/)).toBeNull();
 });
 
@@ -69,7 +69,7 @@ test('a log moved from the day list changes cell', async () => {
   await press(/^Heatmap/);
 
   await press('Mondays, 09:00–10:00, 1 log');
-  await press(/^Teamwork, Ben Carter/);
+  await press(/^Teamwork, 09:05, Ben Carter/);
   await pickDateTime('Time', '17:30');
   await press('Save');
   await press('Back to the heatmap');

@@ -10,7 +10,7 @@ test('acceptance 4: a time edited from Recent Logs shows in Student Detail and s
   await app.launch();
 
   await press('Recent logs');
-  await press(/^On task, Aisha Khan.*10:00/);
+  await press(/^On task, 10:00, Aisha Khan/);
   await pickDateTime('Time', '09:15');
   await press('Save');
   await press('Back');

@@ -17,11 +17,11 @@ test('a class heatmap and its day list', async ({ app, page }) => {
   await app.press('Negative', 'radio');
   await app.captureState('heatmap-negative');
   await app.press(/^Most on/);
-  await expect(app.find('button', /\d, negative$/)).toBeVisible();
+  await expect(app.find('button', /, negative$/)).toBeVisible();
   await app.captureState('heatmap-day-list');
 
   for (const date of ['2027-01-09', '2027-01-10']) {
-    await app.press(/\d, negative$/);
+    await app.press(/, negative$/);
     await app.press(/^Date, /);
     await page.getByLabel('Date picker').fill(date);
     await app.press('Save');

@@ -10,7 +10,8 @@ test('recent logs and log edit', async ({ app, page }) => {
   await app.press('7B Science', 'radio');
   await app.press('Negative', 'radio');
   await app.fill(SEARCH_LABEL, 'REMINDER');
-  await expect(app.findText('Settled after a reminder.')).toBeVisible();
+  await expect(app.find('button', /, negative$/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /:\d\d, (?!.*reminder)/ })).toHaveCount(0);
   await app.captureState('history-filtered');
 
   await app.press(/Settled after a reminder/);
@@ -68,7 +69,7 @@ test('a whole-class log', async ({ app, page }) => {
   await expect(app.findText('On task · 5 of 6 students')).toBeVisible();
   await app.press(/^On task · 5 of 6/);
   await app.captureState('history-batch-split');
-  await app.press(/^On task, Ben Carter/);
+  await app.press(/^On task, 09:15, Ben Carter/);
   await app.captureState('history-edit-batch');
   await app.press('Delete log');
   await app.captureState('history-delete-scope');
