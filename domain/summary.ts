@@ -10,6 +10,9 @@ import {
   type CalendarDate,
 } from './wallClock';
 
+/** The length of the list of latest logs in a class summary. */
+export const LATEST_ENTRY_COUNT = 20;
+
 /** A class, those who have left included, or one of its students. */
 export type LogScope = { classId: string; studentId?: string };
 

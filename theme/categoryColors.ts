@@ -1,8 +1,8 @@
 import { darkPalette, type Palette } from './palette';
 
 /** None is green or red, which stand for polarity. Each has 3:1 contrast on its `surface`. */
-const LIGHT_COLORS = ['#0869B8', '#B9770E', '#7B4FC9', '#1196AD', '#C2559B'];
-const DARK_COLORS = ['#4DBBFF', '#F5C451', '#B79BFF', '#9BE3EE', '#F29AD0'];
+const LIGHT_COLORS = ['#0869B8', '#B9770E', '#7B4FC9', '#C2559B', '#1196AD'];
+const DARK_COLORS = ['#4DBBFF', '#F5C451', '#B79BFF', '#F29AD0', '#9BE3EE'];
 
 /** Returns the colour of the donut slice at `index`. Slices beyond the list are grey. */
 export function getCategoryColor(palette: Palette, index: number): string {

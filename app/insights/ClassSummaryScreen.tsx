@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Typography } from '@/components/ui/Typography';
 import { getTotalCount } from '@/domain/polarity';
 import type { SchoolClass } from '@/domain/schoolClass';
+import { LATEST_ENTRY_COUNT } from '@/domain/summary';
 import { joinDetails } from '@/domain/text';
 import { useClass } from '@/queries/classes';
 import { combineQueries } from '@/queries/combineQueries';
@@ -26,8 +27,6 @@ import { StudentTotalsList } from './StudentTotalsList';
 import { TopBehavioursCard } from './TopBehavioursCard';
 import { TotalsCard } from './TotalsCard';
 import { TrendCard } from './TrendCard';
-
-const LATEST_ENTRY_COUNT = 20;
 
 interface ClassSummaryProps {
   schoolClass: SchoolClass;

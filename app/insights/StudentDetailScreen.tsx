@@ -6,6 +6,7 @@ import { QueryScreen, QueryView } from '@/components/QueryView';
 import { RangeSelector } from '@/components/RangeSelector';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import type { StudentInClass } from '@/database/students';
@@ -82,12 +83,18 @@ function StudentDetail({ student, schoolClass }: StudentInClass): ReactNode {
             filter={{ ...scope, range: selection.range }}
             header={
               <>
+                {student.archived && (
+                  <Notice
+                    icon="exit-outline"
+                    title="Has left this class"
+                    message="Their logs are kept in summaries and reports."
+                  />
+                )}
                 <RowGroup>
                   {!isNameInHeader && <ListRow title={name} />}
                   <ListRow
                     title={joinDetails([formatGrade(schoolClass.grade), schoolClass.schoolYear])}
                     value="Edit student"
-                    subtitle={student.archived ? 'Has left this class' : undefined}
                     onPress={() => navigation.navigate('EditStudent', { studentId: student.id })}
                   />
                 </RowGroup>
