@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { AXIS_SECTION_COUNT, getAxisMaximum, getWeekLabels } from './trendAxis';
 import { addCalendarDays } from './wallClock';
