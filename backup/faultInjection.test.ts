@@ -58,6 +58,7 @@ async function runWithEachFault(arrange, operate) {
     const input = await arrange(phone);
     const readState = async () => ({
       data: await phone.readAllData(),
+      schema: await phone.database.selectAll('SELECT sql FROM sqlite_schema ORDER BY name'),
       backups: await phone.readBackupContents(),
       backupFileCount: (await phone.files.listFiles('documents/backups')).length,
       logoFiles: await phone.files.listFiles('documents/logos'),
@@ -140,6 +141,7 @@ describe('a restore of the oldest of three "Before restore" backups', () => {
       /DELETE FROM classes/,
       /INSERT INTO logs/,
       /UPDATE settings/,
+      /CREATE INDEX/,
       /COMMIT/,
       /deleteFile/,
     ]);
@@ -154,7 +156,8 @@ describe('a restore of the oldest of three "Before restore" backups', () => {
   test('resolves only if all the data is restored', () => {
     const resolvedRuns = runs.filter(({ status }) => status === 'fulfilled');
     expect(resolvedRuns).not.toEqual([]);
-    for (const { input, after } of resolvedRuns) {
+    for (const { input, before, after } of resolvedRuns) {
+      expect(after.schema).toEqual(before.schema);
       const { classes, students, logs, logoBase64 } = input;
       expect(after.data).toMatchObject({ classes, students, logs, logoBase64 });
     }

@@ -57,6 +57,11 @@ export async function replaceRecords(
   document: BackupDocument,
   onProgress?: ProgressListener,
 ): Promise<void> {
+  // Building an index once is faster than updating it for each row. A rollback undoes the drop.
+  const indexes = await transaction.selectAll<{ name: string; sql: string }>(
+    "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND tbl_name = 'logs' AND sql NOT NULL",
+  );
+  for (const { name } of indexes) await transaction.execute(`DROP INDEX ${name}`);
   for (const table of [...RECORD_TABLES].reverse()) {
     await transaction.execute(`DELETE FROM ${table}`);
   }
@@ -68,4 +73,5 @@ export async function replaceRecords(
       onProgress?.(insertedCount / totalCount);
     });
   }
+  for (const { sql } of indexes) await transaction.execute(sql);
 }
