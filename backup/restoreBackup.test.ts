@@ -171,12 +171,16 @@ test('progress rises to 1', async () => {
 
 test('adding the default behaviours unarchives those that exist', async () => {
   const phone = await createTestPhone();
-  const expected = getLoggableBehaviours(await getBehaviourLibrary(phone.database), 'negative');
+  const listLoggableIds = async (polarity) =>
+    getLoggableBehaviours(await getBehaviourLibrary(phone.database), polarity).flatMap(
+      ({ behaviours }) => behaviours.map(({ id }) => id),
+    );
+  const expected = await listLoggableIds('negative');
   await phone.database.executeScript(
     'UPDATE behaviourTypes SET archived = 1; UPDATE categories SET archived = 1',
   );
 
   await addDefaultBehaviours(phone.database, phone.createId, 'negative');
 
-  expect(getLoggableBehaviours(await getBehaviourLibrary(phone.database), null)).toEqual(expected);
+  expect(await listLoggableIds(null)).toEqual(expected);
 });

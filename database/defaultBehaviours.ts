@@ -1,54 +1,28 @@
 import type { Polarity } from '@/domain/polarity';
 import { DEFAULT_TEMPLATE } from '@/domain/templates';
 
+import { applyTemplate, restoreBehaviour } from './behaviours';
 import type { SqlExecutor } from './connection';
-import { findRow, insertRows, selectRows, updateRows } from './rows';
+import { selectRows, updateRows } from './rows';
 
-async function getNextSortOrder(
-  executor: SqlExecutor,
-  table: 'categories' | 'behaviourTypes',
-): Promise<number> {
-  const [last] = await selectRows(executor, table, 'ORDER BY sortOrder DESC LIMIT 1');
-  return (last?.sortOrder ?? -1) + 1;
-}
-
-function unarchiveRow(
-  executor: SqlExecutor,
-  table: 'categories' | 'behaviourTypes',
-  id: string,
-): Promise<void> {
-  return updateRows(executor, table, { archived: false }, 'id = ?', [id]);
-}
-
-/**
- * Makes the default template's behaviours of `polarity` loggable, after a restore that left none.
- * Missing rows are appended and archived ones are unarchived. Nothing is renamed or removed.
- */
+/** Makes the default template's behaviours of `polarity` loggable, after a restore left none. */
 export async function addDefaultBehaviours(
   transaction: SqlExecutor,
   createId: () => string,
   polarity: Polarity,
 ): Promise<void> {
-  const existingBehaviours = await selectRows(transaction, 'behaviourTypes');
-  const flags = { modified: false, archived: false };
-  for (const { id: categoryId, name, behaviours } of DEFAULT_TEMPLATE.categories) {
-    for (const behaviour of behaviours.filter((row) => row.polarity === polarity)) {
-      const existing = existingBehaviours.find((row) => row.templateKey === behaviour.templateKey);
-      if (existing) {
-        await unarchiveRow(transaction, 'behaviourTypes', existing.id);
-      } else {
-        if (!(await findRow(transaction, 'categories', categoryId))) {
-          const sortOrder = await getNextSortOrder(transaction, 'categories');
-          await insertRows(transaction, 'categories', [
-            { id: categoryId, name, sortOrder, isCustom: false, ...flags },
-          ]);
-        }
-        const sortOrder = await getNextSortOrder(transaction, 'behaviourTypes');
-        await insertRows(transaction, 'behaviourTypes', [
-          { ...behaviour, ...flags, id: createId(), categoryId, sortOrder },
-        ]);
-      }
-      await unarchiveRow(transaction, 'categories', existing?.categoryId ?? categoryId);
+  const categories = DEFAULT_TEMPLATE.categories.map((category) => ({
+    ...category,
+    behaviours: category.behaviours.filter((behaviour) => behaviour.polarity === polarity),
+  }));
+  // A template skips archived rows, so those are unarchived first.
+  const existingRows = await selectRows(transaction, 'behaviourTypes');
+  for (const { id, behaviours } of categories) {
+    await updateRows(transaction, 'categories', { archived: false }, 'id = ?', [id]);
+    for (const { templateKey } of behaviours) {
+      const existing = existingRows.find((row) => row.templateKey === templateKey);
+      if (existing) await restoreBehaviour(transaction, existing);
     }
   }
+  await applyTemplate(transaction, createId, { ...DEFAULT_TEMPLATE, categories });
 }

@@ -31,6 +31,7 @@ test.each([
   ['CRLF line ends', SPEC_BACKUP_TEXT.replaceAll('\n', '\r\n')],
   ['CR line ends', SPEC_BACKUP_TEXT.replaceAll('\n', '\r')],
   ['tab indentation', JSON.stringify(JSON.parse(SPEC_BACKUP_TEXT), null, '\t')],
+  ['a UTC offset', editBackup((file) => (file.exportedAt = '2027-01-08T21:30:00+05:30'))],
   ['an unknown top-level field', editBackup((file) => (file.entitlement = { plus: true }))],
   ['an unknown record field', editBackup((file) => (file.logs[0].colour = 'red'))],
   ['an unknown setting', editBackup((file) => (file.settings.backupFailedAt = 'x'))],

@@ -22,12 +22,15 @@ export class BackupRejectedError extends Error {
   }
 }
 
-/** Unlike the form schemas, these never rewrite a value: a restore is exact or is refused. */
+/** Unlike the form schemas, these never rewrite text: a restore is exact or is refused. */
 const textSchema = z.string().regex(/^[^\0\uD800-\uDFFF]*$/u, 'Contains NUL or a lone surrogate');
 const nameSchema = textSchema.regex(/\S/, 'Is blank');
 const noteSchema = textSchema.refine((note) => countCharacters(note) <= MAX_NOTE_LENGTH);
 const idSchema = z.guid();
-const instantSchema = z.iso.datetime();
+/** The database compares instants as UTC text, so an offset is converted. */
+const instantSchema = z.iso
+  .datetime({ offset: true })
+  .transform((text) => (text.endsWith('Z') ? text : new Date(text).toISOString()));
 /** The length excludes the `Z` suffix that `local` still allows. */
 const wallClockSchema = z.iso.datetime({ local: true, precision: 0 }).length(19);
 const polaritySchema = z.enum(POLARITIES);

@@ -36,7 +36,7 @@ export function BackupFileSheet({ navigation, route }: ScreenProps<'BackupFile'>
   const deleteAction = useAsyncAction(async (backup: StoredBackup) => {
     const isConfirmed = await showDialog({
       title: 'Delete this backup?',
-      message: `${formatBackupTime(backup.createdAt, today)} · ${formatBackupDetails(backup)}. Your current classes and logs stay as they are.`,
+      message: `${formatBackupTime(backup.createdAt, today)} · ${formatBackupDetails(backup)}\n\nYour current classes and logs stay as they are.`,
       actions: [{ label: 'Delete', value: true, variant: 'destructive' }],
     });
     if (!isConfirmed) return;
@@ -58,7 +58,7 @@ export function BackupFileSheet({ navigation, route }: ScreenProps<'BackupFile'>
         {(backup) => (
           <>
             <Typography variant="secondary" color="textSecondary" style={styles.explanation}>
-              {EXTERNAL_COPY_REASON} It holds students’ names and notes, so keep it private.
+              {EXTERNAL_COPY_REASON} The file holds students’ names and notes, so keep it private.
             </Typography>
             <ExternalCopyButtons backup={backup} onCopied={() => closeWithToast('Copy saved')} />
             {deleteAction.hasFailed && (

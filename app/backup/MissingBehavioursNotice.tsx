@@ -23,8 +23,8 @@ export function MissingBehavioursNotice({ polarity }: { polarity: Polarity }): R
   return (
     <Notice
       title={`No ${polarity} behaviours to log`}
-      message="The backup you restored had none in use."
-      actions={[{ label: `Add the standard ${polarity} behaviours`, onPress: addAction.run }]}
+      message="The backup you restored had none in use. You can add the default ones."
+      actions={[{ label: 'Add defaults', onPress: addAction.run }]}
     />
   );
 }

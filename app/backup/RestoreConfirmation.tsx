@@ -18,11 +18,18 @@ import { RecordComparison, type RecordComparisonProps } from './RecordComparison
 
 function describeOutcome(currentCounts: RecordCounts | null): string {
   if (!currentCounts) {
-    return 'The app will carry on from this backup, without anything logged since. The records that wouldn’t open stay on this phone under another name.';
+    return 'The records that wouldn’t open stay on this phone under another name, but the app stops using them.';
   }
   return currentCounts.classCount === 0
     ? 'The backup also brings its behaviours and school settings.'
     : 'This replaces your classes, logs, behaviours and school settings. They’re saved first as a “Before restore” backup, so you can undo it.';
+}
+
+function describeLoss({ document, currentCounts }: RecordComparisonProps): string | null {
+  if (!currentCounts) return 'Anything logged after this backup will be missing.';
+  const missingCount = currentCounts.logCount - document.logs.length;
+  if (missingCount <= 0) return null;
+  return `This backup has ${formatCount(missingCount, 'fewer log')} than this phone.`;
 }
 
 interface RestoreConfirmationProps extends RecordComparisonProps {
@@ -78,7 +85,7 @@ export function RestoreConfirmation({
   }
 
   const isReplacing = currentCounts?.classCount !== 0;
-  const missingLogCount = (currentCounts?.logCount ?? 0) - document.logs.length;
+  const lossWarning = describeLoss({ document, currentCounts });
   return (
     <Screen
       title="Check and restore"
@@ -101,13 +108,7 @@ export function RestoreConfirmation({
         />
       )}
       <RecordComparison document={document} currentCounts={currentCounts} />
-      {missingLogCount > 0 && (
-        <Notice
-          tone="premium"
-          icon="warning"
-          message={`This backup has ${formatCount(missingLogCount, 'log')} fewer than this phone.`}
-        />
-      )}
+      {lossWarning && <Notice tone="premium" icon="warning" message={lossWarning} />}
       <Typography variant="secondary" color="textSecondary">
         {describeOutcome(currentCounts)}
       </Typography>

@@ -10,7 +10,7 @@ import {
 } from '@/domain/wallClock';
 
 export const EXTERNAL_COPY_REASON =
-  'Backups inside the app are lost if the app or this phone is, so save a copy somewhere else.';
+  'Backups inside the app go if you delete it or lose this phone, so save a copy somewhere else.';
 
 /** Formats "Today", "Yesterday" or "8 Jan 2027". */
 export function formatBackupDay(date: Date, today: CalendarDate): string {

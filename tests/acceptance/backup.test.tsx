@@ -234,7 +234,7 @@ describe('restore', () => {
     await pickFile(app);
     await press('Restore');
 
-    await press('Add the standard negative behaviours');
+    await press('Add defaults');
     await press(/^7B Science/);
     await activateTile('Suki', 'negative');
     await press('Calling out, negative');

@@ -39,7 +39,7 @@ test('backing up and restoring from the list', async ({ app, page }) => {
   await app.press('Close');
   await app.captureState('backup');
   await app.press(/^Turn on reminders/);
-  await app.findText(/^The app keeps the last/).scrollIntoViewIfNeeded();
+  await app.findText(/^The app keeps the last/).evaluate((element) => element.scrollIntoView());
   await app.captureState('backup-list');
   await app.press(/Automatic · /);
   await app.captureState('backup-file');
@@ -72,7 +72,7 @@ test('backing up and restoring from the list', async ({ app, page }) => {
   await app.captureState('backup-restore-second-confirmation');
   await app.setSqlFault({ sqlFragment: 'INSERT INTO logs', effect: 'hang' });
   await app.press('Restore anyway');
-  await expect(app.find('progressbar', 'Restoring')).toBeVisible();
+  await expect(app.find('progressbar', 'Restoring')).toHaveAttribute('aria-valuenow', '75');
   await app.captureState('backup-restore-progress');
 });
 
