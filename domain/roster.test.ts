@@ -47,6 +47,7 @@ test.each([
   ['unquoted "Last, First" beside a column', 'Name,Class\n', '{L}, {F},7B'],
   ['an index column without a header', '', '{N},{F},{L}'],
   ['an id column without a header', '', 'S10{N}\t{L}, {F}\t7B'],
+  ['an index column and spaced commas', '', '{N}, {F}, {L}'],
   ['an unnamed index column', ',First,Last\n', '{N},{F},{L}'],
   ['gender and role columns without a header', '', '{F}\t{L}\tF\tstudent'],
   ['a separator directive', 'sep=;\nSurname;Forename\n', '{L};{F}'],
@@ -77,6 +78,7 @@ test.each([
   ['email recipients', buildRows('{F} {L} <s{N}@example.org>', '; ')],
   ['numbers', buildRows('{N}. {F} {L}', ' ')],
   ['"and"', 'Aisha Khan, José Muñoz and Finn O’Brien'],
+  ['a label before it', `Students: ${buildRows('{F} {L}', ', ')}`],
   ['a title above it', `Students:\n${buildRows('{F} {L}', ', ')}`],
 ])('reads one line of names with %s', (_, text) => {
   expect(parseNames(text)).toEqual(EXPECTED_NAMES);
@@ -111,6 +113,8 @@ test.each([
   ['van der Berg, Lotte', 'Lotte|van der Berg'],
   ['Page, Ellie', 'Ellie|Page'],
   ['April May', 'April|May'],
+  ['Max', 'Max'],
+  ['Pin Born', 'Pin|Born'],
 ])('splits %s', (text, expectedName) => {
   expect(parseNames(text)).toEqual([expectedName]);
 });
@@ -161,6 +165,17 @@ describe('private data', () => {
     expect(parseNames(text)).toEqual(['Aisha|Khan', 'Suki']);
   });
 
+  test.each([
+    ['a short row', 'First,Last,Password\nAisha,Khan,Moon\nSuki,Tiger\nBen,Lee,Star'],
+    ['one cell per line', 'Aisha Khan\n04/03/2015\nMoon\nBen Lee\n11/11/2014\nStar'],
+  ])('is not read as a student from %s', (_, text) => {
+    expect(parseNames(text)).toEqual(['Aisha|Khan', 'Ben|Lee']);
+  });
+
+  test('is not read from a file of logins', () => {
+    expect(parseNames('Username,Password\nakhan,sunshine\nblee,tiger')).toEqual([]);
+  });
+
   test('is not among the selectable columns', () => {
     const { columns } = parseRoster('Kid,Username,Password\nAisha Khan,akhan,Sunshine');
     expect(columns.map(({ label }) => label)).toEqual(['Kid']);
@@ -187,12 +202,21 @@ describe('ambiguous text', () => {
     expect(parseRoster(prefix + buildRows(template))).toMatchObject({ students: [], ambiguity });
   });
 
-  test('reports the assumed order of two columns without a header', () => {
-    expect(parseRoster(buildRows('{L}\t{F}')).ambiguity).toBe('nameOrder');
+  test.each(['{L}\t{F}', '{F}, {L}, 7B'])('reports the assumed name order of "%s"', (template) => {
+    expect(parseRoster(buildRows(template)).ambiguity).toBe('nameOrder');
+  });
+
+  test('gives no students for one spreadsheet row of single words', () => {
+    expect(parseNames('Aisha\tKhan\tSunshine')).toEqual([]);
+  });
+
+  test('shows the whole line of a one-word name that has further cells', () => {
+    const { entries } = parseRoster('Aisha Khan, 7B\nCarter, Ben\nDan Lee, 7B');
+    expect(entries[1].sourceText).toBe('Carter Ben');
   });
 
   test('reports that two full names on one line may be one student', () => {
-    expect(parseRoster('García López, María José').ambiguity).toBe('oneOrTwoStudents');
+    expect(parseRoster('García López, María José').ambiguity).toBe('studentsPerLine');
   });
 
   test('reads preferred names, falls back to legal names and reports the alternative', () => {
@@ -235,4 +259,8 @@ test.each([
   [300_000, true],
 ])('the name limit for %i names under a title and a header is exceeded: %s', (count, expected) => {
   expect(exceedsNameLimit(`Class list\nName\n${'Aisha Khan\n'.repeat(count)}`)).toBe(expected);
+});
+
+test('the name limit also applies to names on one line', () => {
+  expect(exceedsNameLimit('Aisha Khan, '.repeat(300_000))).toBe(true);
 });

@@ -13,6 +13,8 @@ export const MAX_IMPORT_NAME_COUNT = 2000;
 
 /** Leaves room for four staff or guardian rows per student. */
 const MAX_LINE_COUNT = MAX_IMPORT_NAME_COUNT * 5;
+const NON_BLANK_LINE = /[^\s,;"][^\r\n]*/g;
+const NON_BLANK_CELL_START = /[,;\t|] *[^\s,;|]/;
 
 export interface Roster extends InferredMapping {
   students: StudentName[];
@@ -42,11 +44,15 @@ export function parseRoster(text: string, columnMapping?: ColumnMapping): Roster
   return { ...mapping, students, entries, columns: structure.columns };
 }
 
-/** Checks the line count first, so that a whole district's export is refused without parsing it. */
+function hasTooManyCells(line: string): boolean {
+  return line.split(NON_BLANK_CELL_START, MAX_LINE_COUNT + 1).length > MAX_LINE_COUNT;
+}
+
+/** Counts lines and cells first, so that a whole district's export is refused without parsing it. */
 export function exceedsNameLimit(text: string): boolean {
-  const lineCount = text.match(/[^\s,;"][^\r\n]*/g)?.length ?? 0;
-  if (lineCount > MAX_LINE_COUNT) return true;
+  const lines = text.match(NON_BLANK_LINE) ?? [];
+  if (lines.length > MAX_LINE_COUNT || lines.some(hasTooManyCells)) return true;
   const { students, ambiguity, columnMapping } = parseRoster(text);
   const isUnmapped = ambiguity !== null && columnMapping === null;
-  return (isUnmapped ? lineCount - 1 : students.length) > MAX_IMPORT_NAME_COUNT;
+  return (isUnmapped ? lines.length - 1 : students.length) > MAX_IMPORT_NAME_COUNT;
 }

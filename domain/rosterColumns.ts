@@ -66,8 +66,9 @@ function scoreNameHeaderRow(rows: Row[], rowIndex: number): number {
 function isUnknownHeaderRow(row: Row, laterRows: Row[]): boolean {
   const cells = row.slice(0, MAX_COLUMN_COUNT);
   return cells.some((cell, index) => {
-    if (cell !== '#' && (/[\d@]/.test(cell) || extractNameText(cell) === '')) return false;
+    if (/[\d@]/.test(cell)) return false;
     if (parseHeader(cell)?.field === 'private') return true;
+    if (cell !== '#' && extractNameText(cell) === '') return false;
     const cellsBelow = sampleCells(laterRows, index);
     return cellsBelow.length > 0 && cellsBelow.every((below) => extractNameText(below) === '');
   });

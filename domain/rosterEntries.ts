@@ -1,5 +1,5 @@
 import { findColumns, type RosterColumn, type TableStructure } from './rosterColumns';
-import { isNameHeader, parseHeader } from './rosterHeaders';
+import { isNameHeader, mentionsCredentials, parseHeader } from './rosterHeaders';
 import { CONJUNCTION, type ColumnMapping, type NameColumns } from './rosterMapping';
 import {
   extractNameText,
@@ -13,7 +13,8 @@ import {
 import { isMajority, isMultiCellRow, type Row } from './rosterTable';
 import { formatStudentName, type StudentName } from './student';
 
-export type Exclusion = 'heading' | 'notStudent' | 'noFirstName' | 'noName' | 'formerStudent';
+export type Exclusion =
+  'heading' | 'notStudent' | 'noFirstName' | 'noName' | 'uncertain' | 'formerStudent';
 
 /** One line of the source, or one name of a line that has several. */
 export interface RosterEntry {
@@ -39,9 +40,9 @@ function createEntry(name: StudentName | null, cells: string[]): RosterEntry {
   return { ...entry, exclusion: hasStaffTitle(fullName) ? 'notStudent' : null };
 }
 
-function readFullName(cell: string, isSurnameFirst = false): RosterEntry {
+function readFullName(cell: string): RosterEntry {
   const text = extractNameText(cell);
-  return createEntry(text ? splitFullName(text, isSurnameFirst) : null, [cell]);
+  return createEntry(text ? splitFullName(text) : null, [cell]);
 }
 
 function excludeEntry(entry: RosterEntry, exclusion: Exclusion): RosterEntry {
@@ -75,8 +76,11 @@ function createRowReader(
     const [firstCell = '', lastCell = ''] = cells;
     const [firstName, lastName] = [firstCell, lastCell].map(extractNameText);
     if (!firstName && !lastName) return createEntry(null, row);
-    if (lastNameIndex === null && field !== 'firstName')
-      return readFullName(firstCell, field === 'surnameFirst');
+    if (lastNameIndex === null && field !== 'firstName') {
+      const name = splitFullName(firstName ?? '', field === 'surnameFirst');
+      // Without a header, the rest of a one-word name may be in another cell.
+      return createEntry(name, headerRow || name.lastName ? [firstCell] : row);
+    }
     if (firstName && (lastName || headerRow))
       return createEntry({ firstName, lastName: lastName || null }, [firstCell, lastCell]);
 
@@ -110,9 +114,16 @@ function findListTitleRows({ bodyRows, headerRow }: TableStructure): Row[] {
   return isTitle ? [firstRow] : [];
 }
 
+/** True when a missing or extra cell may have moved a password into a name column. */
+function isMisaligned(row: Row, headerRow: Row): boolean {
+  const headerLength = headerRow.map(Boolean).lastIndexOf(true) + 1;
+  return row.length < headerLength || row.slice(headerRow.length).some(Boolean);
+}
+
 function readRows(structure: TableStructure, columnMapping: ColumnMapping): RosterEntry[] {
   const { bodyRows, headerRow, columns, roleIndex } = structure;
   const headingRows = new Set([...findDetachedRows(structure), ...findListTitleRows(structure)]);
+  const hasCredentials = headerRow?.some(mentionsCredentials);
   const readRow = columnMapping === 'everyCell' ? null : createRowReader(structure, columnMapping);
 
   function readEveryCell(row: Row): RosterEntry[] {
@@ -134,6 +145,8 @@ function readRows(structure: TableStructure, columnMapping: ColumnMapping): Rost
       return entries.map((entry) => excludeEntry(entry, 'heading'));
     if (roleIndex !== null && isStaffRole(row[roleIndex] ?? ''))
       return entries.map((entry) => excludeEntry(entry, 'notStudent'));
+    if (headerRow && hasCredentials && isMisaligned(row, headerRow))
+      return entries.map((entry) => excludeEntry(entry, 'uncertain'));
     return entries;
   });
 }
@@ -153,6 +166,14 @@ function restoreNamesakeNumbers(entries: RosterEntry[]): RosterEntry[] {
   });
 }
 
+/** In a table pasted as one cell per line, a single word among full names is another field. */
+function excludeInterleavedFields(entries: RosterEntry[]): RosterEntry[] {
+  const dataLineCount = entries.filter(({ name }) => name === null).length;
+  const fullNameCount = entries.filter(({ name }) => name?.lastName).length;
+  if (fullNameCount < 2 || dataLineCount < fullNameCount) return entries;
+  return entries.map((entry) => (entry.name?.lastName ? entry : excludeEntry(entry, 'uncertain')));
+}
+
 /** Accounts for each non-blank row but a known header, so that no student is dropped unseen. */
 export function readEntries(
   structure: TableStructure,
@@ -165,5 +186,6 @@ export function readEntries(
       const name = isMultiCellRow(row) ? null : readFullName(text).name;
       return { name, sourceText: text, exclusion: 'heading' };
     });
-  return [...titleEntries, ...restoreNamesakeNumbers(readRows(structure, columnMapping))];
+  const entries = restoreNamesakeNumbers(readRows(structure, columnMapping));
+  return [...titleEntries, ...excludeInterleavedFields(entries)];
 }

@@ -17,7 +17,7 @@ export type Ambiguity =
   | 'unknownColumns'
   | 'unseparatedCredentials'
   | 'nameOrder'
-  | 'oneOrTwoStudents'
+  | 'studentsPerLine'
   | 'severalNameColumns';
 
 export interface InferredMapping {
@@ -27,6 +27,9 @@ export interface InferredMapping {
 }
 
 export const CONJUNCTION = /(?:^| )(?:and|&) /;
+
+/** Up to this many single words in one spreadsheet row may all describe one student. */
+const MAX_RECORD_LENGTH = 4;
 
 function mapColumns(first: RosterColumn, last?: RosterColumn): NameColumns {
   return { firstNameIndex: first.index, lastNameIndex: last?.index ?? null };
@@ -75,7 +78,7 @@ function isLowerCase(text: string): boolean {
 }
 
 /** Returns null unless `row` is a run of students: "Aisha Khan, Ben Carter and Suki". */
-function inferFromSingleRow(row: Row): InferredMapping | null {
+function inferFromSingleRow(row: Row, hasTypedCommas: boolean): InferredMapping | null {
   const cells = row.filter(Boolean);
   const texts = cells
     .flatMap((cell) => cell.split(CONJUNCTION))
@@ -83,10 +86,11 @@ function inferFromSingleRow(row: Row): InferredMapping | null {
     .map(extractNameText);
   const hasMixedCase = texts.some(isLowerCase) && !texts.every(isLowerCase);
   if (texts.length < 2 || texts.includes('') || hasMixedCase) return null;
-  if (texts.length > 2 || cells.length === 1)
-    return { columnMapping: 'everyCell', ambiguity: null };
-  if (!texts.every(isFullName)) return null;
-  return { columnMapping: 'everyCell', ambiguity: 'oneOrTwoStudents' };
+  const areFullNames = texts.every(isFullName);
+  const mayBeOneStudent = hasTypedCommas ? texts.length === 2 : texts.length <= MAX_RECORD_LENGTH;
+  if (mayBeOneStudent && !areFullNames && texts.length === cells.length) return null;
+  const isCertain = areFullNames && texts.length > 2;
+  return { columnMapping: 'everyCell', ambiguity: isCertain ? null : 'studentsPerLine' };
 }
 
 /** A full name beside another word may be a student beside a house, a guardian or a password. */
@@ -103,7 +107,13 @@ function inferFromColumnPair(
 
   if (right.index !== left.index + 1 || isCaseDifferent || holdsFullNames(left))
     return requireSelection('unknownColumns');
-  if (hasTypedCommas) return { columnMapping: mapColumns(right, left), ambiguity: null };
+  if (hasTypedCommas && left.index === 0) {
+    const hasFurtherCells = completeRows.some((row) => row.filter(Boolean).length > 2);
+    return {
+      columnMapping: mapColumns(right, left),
+      ambiguity: hasFurtherCells ? 'nameOrder' : null,
+    };
+  }
   if (holdsFullNames(right)) return requireSelection('unknownColumns');
   return { columnMapping: mapColumns(left, right), ambiguity: 'nameOrder' };
 }
@@ -113,7 +123,8 @@ function inferFromContent(
   hasTypedCommas: boolean,
 ): InferredMapping {
   const rows = bodyRows.filter((row) => row.some(extractNameText) && !isLabelRow(row));
-  const singleRowMapping = rows.length === 1 && rows[0] ? inferFromSingleRow(rows[0]) : null;
+  const singleRowMapping =
+    rows.length === 1 && rows[0] ? inferFromSingleRow(rows[0], hasTypedCommas) : null;
   if (singleRowMapping) return singleRowMapping;
 
   const [left, right, ...otherColumns] = columns;
@@ -130,7 +141,10 @@ function inferFromContent(
 /** True for text such as "Name Password" above lines in which only a space follows the name. */
 export function hasUnseparatedCredentials({ headerRow, bodyRows }: TableStructure): boolean {
   if (headerRow !== null || bodyRows.some(isMultiCellRow)) return false;
-  return bodyRows.some(([cell = '']) => !cell.includes(':') && mentionsCredentials(cell));
+  return bodyRows.some(
+    ([cell = '']) =>
+      /^[^:]*(?:name|student|pupil)\b[^:]*$/i.test(cell) && mentionsCredentials(cell),
+  );
 }
 
 export function inferMapping(structure: TableStructure, hasTypedCommas: boolean): InferredMapping {

@@ -16,9 +16,10 @@ const WRITTEN_DATE = new RegExp(
 /** A bullet, a checkbox, "1.", "(1)", "#1" or "a)". An initial such as "A." is not a marker. */
 const LIST_MARKER =
   /^(?:[-–—*+>•·‣⁃◦▪■□●○☐☑✓✔➢\uF0A7\uF0B7] ?(?:\[[ xX]?\] )?|[(#]?\d+(?:[.):] ?| ?[-–—] | )|[a-z]\. |\(?[a-zA-Z]\) )/;
+const LEADING_LABEL = /^(?:name|student|pupil)s?: /i;
 const LEADING_ID = /^\S{0,12}\d{3}\S{0,12} (?:[-–—] )?/;
 const BRACKETED_TEXT = /\([^()]*\)|\[[^[\]]*\]|[*†]/g;
-const DETAIL_SEPARATOR = /[\t;:|<(]|\b(?:password|username|e-?mail|dob|born)\b/i;
+const DETAIL_SEPARATOR = /[\t;:|<(]|\b(?:password|username|e-?mail)\b|\b(?:dob|born|id) [\d;]/i;
 const LETTER = /[\p{L}\uFFFD?]/u;
 
 /** Digits, symbols and "a.khan" mark a date, an id, an email address, a login or a password. */
@@ -31,11 +32,11 @@ const SURNAME_PARTICLES = /^(?:(?:van|von|der|den|de|del|della|di|da|dos|du|la|l
 
 /** Words that mark a title wherever they occur. */
 const TITLE_WORDS =
-  /(?:^| )(?:class|classes|classlist|list|register|roster|school|academy|college|report|export|exported|printed|generated|created|updated|confidential|total|totals|average|teacher|tutor|students|pupils|year|grade|group|period|term|semester|homeroom|summary|attendance)(?: |$)/i;
+  /(?:^| )(?:class|classes|classlist|list|register|roster|school|academy|college|report|export|exported|printed|generated|created|updated|confidential|total|totals|average|score|points|guardian|teacher|tutor|students|pupils|year|grade|group|period|term|semester|homeroom|summary|attendance)(?: |$)/i;
 
 /** Words that are also names, so they mark a label only when the text has no other word. */
 const LABEL_WORDS = new Set(
-  `date points possible max maximum out of count number no page mean median sum end table set room
+  `date possible maximum out of count number no page mean median sum end table set room
   form subject course section boys girls name names first last surname forename gender absent present
   note notes source`.split(/\s+/),
 );
@@ -44,7 +45,8 @@ const STAFF_TITLE = /^(?:Mr|Mrs|Ms|Miss|Mx|Dr|Prof)\.? /i;
 const STAFF_ROLE =
   /^(?:(?:co-?|class |head ?|lead )?teacher|teaching assistant|ta|aide|admin|administrator|staff|faculty|instructor|tutor|proctor|observer|designer|owner|organi[sz]er|parent|guardian|relative)(?:s|enrollment)?$/i;
 const STUDENT_ROLE = /^(?:student|pupil|learner|member|attendee)s?$/i;
-const CATEGORY_VALUE = /^(?:male|female|boy|girl|yes|no|true|false|active|present|absent|[a-z])$/i;
+const CATEGORY_VALUE =
+  /^(?:male|female|boy|girl|yes|no|true|false|active|present|absent|[fmnouxy])$/i;
 
 export function hasListMarker(text: string): boolean {
   return LIST_MARKER.test(text);
@@ -64,6 +66,7 @@ function isNameWord(word: string): boolean {
  */
 export function extractNameText(cell: string): string {
   const [text = ''] = removeListMarker(cell.replace(WRITTEN_DATE, ';'))
+    .replace(LEADING_LABEL, '')
     .replace(LEADING_ID, '')
     .replace(BRACKETED_TEXT, ' ')
     .split(DETAIL_SEPARATOR, 1);

@@ -22,6 +22,8 @@ const LINE_END = /\r\n?|[\v\f\u2028\u2029]/g;
 const INVISIBLE_CHARACTERS =
   /[\0-\b\u001A\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 const UNICODE_SPACE = /[\u00A0\u2000-\u200A\u202F\u205F\u3000]/g;
+/** Excel can export a million rows that hold only delimiters. */
+const BLANK_ROWS = /\n[\s,;]*\n/g;
 const SUFFIX_COMMA = /, (?=(?:Jr|Sr|II|III|IV)\b)/g;
 const INLINE_MARKER = / (?=\d{1,3}[.)] \D|• )/g;
 const PUNCTUATION_ONLY = /^[\s,;|:=_*."-]*$/;
@@ -31,6 +33,7 @@ function normalizeText(text: string): string {
     .replace(LINE_END, '\n')
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(UNICODE_SPACE, ' ')
+    .replace(BLANK_ROWS, '\n\n')
     .replace(/[，、،]/g, ', ')
     .replace(SUFFIX_COMMA, ' ')
     .replace(/([,;]) +"/g, '$1"');

@@ -127,10 +127,9 @@ describe('the preview', () => {
   test('an unknown header asks for the name columns', async () => {
     const app = await openAddStudents();
     await previewText('Nazwisko,Imię,Nr\nNowak,Ola,1\nWójcik,Jan,2');
-    await press(/^Nazwisko/);
     await press(/^Imię/);
+    await press(/^Nazwisko/);
     await press('Show names');
-    await press('Swap first and last');
     await press('Add 2 students');
     expect(await app.listSavedNames()).toEqual(['Jan Wójcik', 'Ola Nowak']);
   });

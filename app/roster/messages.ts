@@ -59,13 +59,13 @@ export const AMBIGUITY_MESSAGES: Record<Ambiguity, Message> = {
     title: 'Are first names first?',
     message: 'This list has no headings. If the names are the wrong way round, swap them.',
   },
-  oneOrTwoStudents: {
-    title: 'Is this two students?',
-    message: 'If it’s one student with their last name first, change the name columns.',
+  studentsPerLine: {
+    title: 'Is each of these a student?',
+    message: 'They were all on one line. If not, change the columns or put one on each line.',
   },
   severalNameColumns: {
     title: 'There’s more than one set of names',
-    message: 'Check that these are the ones you use, or change the name columns.',
+    message: 'Check that these are the ones you use, or change the columns.',
   },
 };
 
@@ -74,11 +74,12 @@ export const FLAG_LABELS: Record<PreviewFlag, string> = {
   tooLong: `Too long: a first or last name can have ${MAX_NAME_LENGTH} characters`,
   alreadyInClass: 'Already in this class',
   leftThisClass: 'Was in this class and has left',
-  sharedName: 'Same name as another in this list',
+  sharedName: 'Same name as another',
   heading: 'Looks like a heading or a total',
   notStudent: 'Looks like staff or a parent',
   noFirstName: 'No first name',
   noName: 'No name found',
+  uncertain: 'May not be a name',
   formerStudent: 'Has left that class',
 };
 
@@ -104,5 +105,5 @@ export function summarizeFlags(rows: PreviewRow[]): string {
   return counts
     .filter(([count]) => count > 0)
     .map((parts) => `${formatCount(...parts)}.`)
-    .join(' ');
+    .join('\n');
 }
