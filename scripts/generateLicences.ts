@@ -19,10 +19,11 @@ interface Manifest {
   dependencies: Record<string, string>;
 }
 
-/** Packages that are published without their monorepo's licence file, and one that has it. */
+/** Packages that have no licence file, and a package of the same project that has one. */
 const LICENCE_FILE_FALLBACKS: [RegExp, string][] = [
   [/^(@react-native\/|metro)/, 'node_modules/react-native'],
   [/^(@expo\/|expo-)/, 'node_modules/expo'],
+  [/^gifted-charts-core$/, 'node_modules/react-native-gifted-charts'],
 ];
 
 function readJson<Value>(filePath: string): Value {

@@ -27,6 +27,7 @@ test('paywall and subscription states', async ({ app, page }) => {
   await app.press(SUBSCRIBE_LABEL);
   await expect(app.findText(/^Subscription active/)).toBeVisible();
   await app.captureState('billing-status-subscribed');
+  await expect(app.findText('Plus is unlocked')).toBeHidden();
 
   await setBillingState(page, 'unreachable');
   await page.evaluate(() => {
