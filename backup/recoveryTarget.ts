@@ -2,6 +2,7 @@ import type { Database } from '@/database/connection';
 import { assertDatabaseIntegrity } from '@/database/corruption';
 import { openDatabase } from '@/database/openDatabase';
 import { BYTES_PER_MEGABYTE, type BackupDocument } from '@/domain/backupFile';
+import { toCalendarDate } from '@/domain/wallClock';
 import type { DeviceServices, FileStore } from '@/services/types';
 
 import { TEMPORARY_PATH } from './backupDirectory';
@@ -38,13 +39,15 @@ async function openOrReplaceDatabase(
   services: DeviceServices,
   document: BackupDocument,
 ): Promise<Database> {
-  const { databaseFile, files, createId } = services;
+  const { databaseFile, files, clock, createId } = services;
   try {
     return await openIntactDatabase(services);
   } catch {
     // A full disk stops an intact database from opening, and would also fail its replacement.
     await assertFreeStorage(files, document);
-    await databaseFile.renameWithSuffix(`.replaced-${createId()}`);
+    await databaseFile.renameWithSuffix(
+      `.replaced-${toCalendarDate(clock.getNow())}-${createId().slice(0, 8)}`,
+    );
     return openDatabase(databaseFile, createId);
   }
 }

@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { insertRows } from '@/database/rows';
 import { updateSettings } from '@/database/settings';
