@@ -11,7 +11,7 @@ import { Typography } from '@/components/ui/Typography';
 import { useShowDialog } from '@/contexts/dialog';
 import { useShowToast } from '@/contexts/toast';
 import { useToday } from '@/contexts/today';
-import type { StoredBackup } from '@/domain/storedBackup';
+import { BACKUP_KIND_LABELS, type StoredBackup } from '@/domain/storedBackup';
 import { useDeleteBackup, useStoredBackups } from '@/queries/backups';
 import { spacing } from '@/theme/metrics';
 
@@ -36,7 +36,7 @@ export function BackupFileSheet({ navigation, route }: ScreenProps<'BackupFile'>
   const deleteAction = useAsyncAction(async (backup: StoredBackup) => {
     const isConfirmed = await showDialog({
       title: 'Delete this backup?',
-      message: `${formatBackupTime(backup.createdAt, today)} · ${formatBackupDetails(backup)}\n\nYour current classes and logs stay as they are.`,
+      message: `${formatBackupTime(backup.createdAt, today)} · ${BACKUP_KIND_LABELS[backup.kind]}\n\nYour current classes and logs stay as they are.`,
       actions: [{ label: 'Delete', value: true, variant: 'destructive' }],
     });
     if (!isConfirmed) return;
