@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import expectedByFile from '@/tests/fixtures/rosters/expected.json';
 
@@ -40,6 +40,7 @@ test.each([
   ['a title above a numbered list', 'Kingfishers\n', '{N}. {F} {L}'],
   ['a title with a class code', 'Science 7B\n', '{F} {L}'],
   ['a title and a teacher', 'Oak Class\nMrs Ward\n\n', '{F} {L}'],
+  ['a Markdown code fence', '```text\n', '{F} {L}'],
   ['trailing commas', '', '{F} {L},'],
   ['non-breaking and zero-width spaces', '', '\u200B{F}\u00A0{L}\u00A0'],
   ['a single column with a header', 'Pupil’s name\n', '{F} {L}'],

@@ -23,7 +23,7 @@ const DETAIL_SEPARATOR = /[\t;:|<(]|\b(?:password|username|e-?mail)\b|\b(?:dob|b
 const LETTER = /[\p{L}\uFFFD?]/u;
 
 /** Digits, symbols and "a.khan" mark a date, an id, an email address, a login or a password. */
-const NON_NAME_CHARACTERS = /[\d@_=+>/\\#$%&^~{}!]|\.[a-z]{2}/;
+const NON_NAME_CHARACTERS = /[\d@_=+>/\\#$%&^~{}!]|\.[a-z]{2}|```/;
 
 /** A replacement or control character, a lost letter ("Mu?oz"), or UTF-8 read as Windows-1252. */
 const GARBLED_TEXT = /[\uFFFD\u0080-\u009F?]|[ÂÃÄÅ][\u00A1-\u00BF‚„…†‡ˆ‰‹–—˜™›]|â€|ï¿½/;

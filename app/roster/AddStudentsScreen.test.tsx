@@ -119,7 +119,7 @@ describe('the preview', () => {
   test('swapped names are saved swapped', async () => {
     const app = await openAddStudents();
     await previewText('Khan\tAisha\nCarter\tBen');
-    await press('Swap first and last');
+    await press('Swap names');
     await press('Add 2 students');
     expect(await app.listSavedNames()).toEqual(['Aisha Khan', 'Ben Carter']);
   });

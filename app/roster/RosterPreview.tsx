@@ -107,11 +107,7 @@ export function RosterPreview({
       {children}
       {summary !== '' && <Notice message={summary} />}
       <View style={styles.tools}>
-        <Chip
-          icon="swap-horizontal"
-          label="Swap first and last"
-          onPress={() => setIsSwapped(!isSwapped)}
-        />
+        <Chip icon="swap-horizontal" label="Swap names" onPress={() => setIsSwapped(!isSwapped)} />
         {onEditColumns && <Chip icon="grid-outline" label="Columns" onPress={onEditColumns} />}
       </View>
       <View style={styles.selection}>
