@@ -72,7 +72,7 @@ export function BuilderFooter({ request }: { request: ReportRequest }): ReactNod
       <FooterButtons
         isExporting={csvExport.isPending}
         onExport={() =>
-          csvExport.start(`One row per log for ${formatDateRange(request.range)}, ${notesText}.`)
+          csvExport.start(`${formatDateRange(request.range)}\nOne row per log, ${notesText}.`)
         }
         onGenerate={
           hasContent ? () => navigation.navigate('ReportPreview', { request }) : undefined

@@ -1,12 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { CustomRangeFields } from '@/components/CustomRangeFields';
 import { useRangeSelection, type RangeSelection } from '@/components/hooks/useRangeSelection';
 import { QueryScreen } from '@/components/QueryView';
-import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { StateMessage } from '@/components/ui/StateMessage';
 import { useToday } from '@/contexts/today';
 import type { SchoolClass } from '@/domain/schoolClass';
 import type { Settings } from '@/domain/settings';
@@ -94,24 +91,6 @@ function BuilderForm({
   );
 }
 
-function EmptyClassScreen({ schoolClass }: { schoolClass: SchoolClass }): ReactNode {
-  const navigation = useNavigation();
-  return (
-    <Screen title={TITLE} subtitle={schoolClass.name}>
-      <StateMessage
-        icon="document-text-outline"
-        title="No students yet"
-        message="Add your students and log some behaviour. Then you can make a report."
-      >
-        <Button
-          label="Add students"
-          onPress={() => navigation.navigate('AddStudents', { classId: schoolClass.id })}
-        />
-      </StateMessage>
-    </Screen>
-  );
-}
-
 export function ReportBuilderScreen({ route }: ScreenProps<'ReportBuilder'>): ReactNode {
   const { classId, studentId } = route.params;
   const query = combineQueries({
@@ -122,13 +101,7 @@ export function ReportBuilderScreen({ route }: ScreenProps<'ReportBuilder'>): Re
   });
   return (
     <QueryScreen title={TITLE} query={query}>
-      {(data) =>
-        data.students.length === 0 ? (
-          <EmptyClassScreen schoolClass={data.schoolClass} />
-        ) : (
-          <BuilderForm {...data} initialStudentId={studentId} />
-        )
-      }
+      {(data) => <BuilderForm {...data} initialStudentId={studentId} />}
     </QueryScreen>
   );
 }

@@ -25,7 +25,7 @@ export function ReportDefaultsScreen(): ReactNode {
   }
 
   return (
-    <Screen title="Report defaults" subtitle="Every new report starts with these">
+    <Screen title="Report defaults" subtitle="For every new report">
       <QueryView query={useSettings()}>
         {(settings) => (
           <>

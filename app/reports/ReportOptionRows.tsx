@@ -22,7 +22,7 @@ const OPTION_ROWS: OptionRow[] = [
   {
     name: 'includeCharts',
     title: 'Charts',
-    subtitle: 'Trend, categories and top behaviours',
+    subtitle: 'Trend and bar charts',
     needsPlus: true,
   },
   { name: 'includeLogo', title: 'School logo', subtitle: 'On the cover', needsPlus: true },

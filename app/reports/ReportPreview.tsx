@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Typography } from '@/components/ui/Typography';
+import { useShowDialog } from '@/contexts/dialog';
 import type { GeneratedReport } from '@/reports/generateReport';
 import { PAPER_SIZE_LABELS } from '@/reports/paperSize';
 import { spacing } from '@/theme/metrics';
@@ -21,15 +22,15 @@ interface SectionPagerProps {
 function SectionPager({ index, sectionCount, onChange }: SectionPagerProps): ReactNode {
   return (
     <View style={styles.pager}>
+      <Typography aria-live="polite" variant="secondaryStrong" style={styles.position}>
+        Student {index + 1} of {sectionCount}
+      </Typography>
       <IconButton
         icon="arrow-back"
         label="Previous student"
         disabled={index === 0}
         onPress={() => onChange(index - 1)}
       />
-      <Typography aria-live="polite" variant="secondaryStrong" isCentered style={styles.position}>
-        Student {index + 1} of {sectionCount}
-      </Typography>
       <IconButton
         icon="arrow-forward"
         label="Next student"
@@ -41,10 +42,24 @@ function SectionPager({ index, sectionCount, onChange }: SectionPagerProps): Rea
 }
 
 export function ReportPreview({ report, file }: GeneratedReport): ReactNode {
+  const showDialog = useShowDialog();
   const [index, setIndex] = useState(0);
   const { run: deliverFile, isPending } = useFileDelivery(() => file);
   const section = report.sections[index];
   const sectionCount = report.sections.length;
+
+  /** The preview shows one student at a time, but the file holds all of them. */
+  async function confirmAndShare(): Promise<void> {
+    const isConfirmed =
+      sectionCount === 1 ||
+      (await showDialog({
+        title: `Share all ${sectionCount} reports?`,
+        message: 'They are in one PDF. To send a report to one family, go back and choose Student.',
+        actions: [{ label: 'Share all', value: true }],
+      }));
+    if (isConfirmed) deliverFile('share');
+  }
+
   return (
     <Screen
       title="Preview"
@@ -71,7 +86,7 @@ export function ReportPreview({ report, file }: GeneratedReport): ReactNode {
             icon="share-outline"
             disabled={isPending}
             style={styles.button}
-            onPress={() => deliverFile('share')}
+            onPress={confirmAndShare}
           />
         </View>
       }
@@ -88,6 +103,7 @@ const styles = StyleSheet.create({
   pager: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.md,
   },

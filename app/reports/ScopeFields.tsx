@@ -19,8 +19,9 @@ const SEGMENTS: Segment<ReportScope>[] = [
 
 const SCOPE_HINTS: Record<ReportScope, string> = {
   student: 'One student’s report, ready for a parent.',
-  class: 'One report on the whole class. It names every student.',
-  eachStudent: 'One PDF for parents’ evening. Each student starts on a new page.',
+  class: 'One report that names every student.',
+  eachStudent:
+    'One PDF for parents’ evening. Each student starts on a new page, so print it single-sided.',
 };
 
 export interface ScopeSelection {

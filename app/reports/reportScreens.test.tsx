@@ -126,6 +126,18 @@ describe('Report Builder', () => {
     expect(getPrintedHtml()).not.toContain('Aisha');
   });
 
+  test('opened from Student Detail, it reports on that student', async () => {
+    await app.launch();
+    await press(/^7B/);
+    await press('Summary');
+    await press(/^Finn O’Brien, \+/);
+
+    await press('Report');
+    await press('Generate');
+
+    expect(getPrintedHtml()).toContain('<title>Finn O’Brien');
+  });
+
   test('the each-student scope omits unchecked students and those who have left', async () => {
     await updateStudent(app.database, schoolClass.students[2].id, { archived: true });
     await openBuilder();
@@ -228,6 +240,21 @@ describe('preview', () => {
     await press('Next student');
 
     expect(screen.getByRole('heading', { name: 'Ben Carter' })).toBeOnTheScreen();
+  });
+
+  test('a PDF of several students is shared only after a confirmation', async () => {
+    await openBuilder();
+    await press('Each student');
+    await press('Generate');
+    await press('Share');
+    expect(app.services.sharing.shareFile).not.toHaveBeenCalled();
+
+    await press('Share all');
+
+    expect(app.services.sharing.shareFile).toHaveBeenCalledWith(
+      'cache/exports/7B students 2026-12-14 to 2027-01-12.pdf',
+      'application/pdf',
+    );
   });
 
   test('a Plus preview has the charts and no upgrade footer', async () => {
