@@ -88,21 +88,13 @@ describe('Report Builder', () => {
     expect(await findControl('Generate')).toBeDisabled();
   });
 
-  test('a report without summary, logs or charts disables Generate', async () => {
+  test.each([
+    ['a report without summary, logs or charts', [/^Summary, /, /^Individual logs/]],
+    ['an empty checklist', ['Each student', '3 students, Change', 'Select none']],
+  ])('%s disables Generate', async (_, labels) => {
     await openBuilder();
 
-    await press(/^Summary, /);
-    await press(/^Individual logs/);
-
-    expect(await findControl('Generate')).toBeDisabled();
-  });
-
-  test('an empty checklist disables Generate', async () => {
-    await openBuilder();
-
-    await press('Each student');
-    await press('3 students, Change');
-    await press('Select none');
+    for (const label of labels) await press(label);
 
     expect(await findControl('Generate')).toBeDisabled();
   });

@@ -17,6 +17,7 @@ function scrollToTop(locator) {
 test('a free teacher builds reports', async ({ app }) => {
   await app.open({ data: 'demo' });
   await openBuilder(app, /^7B Science/);
+  await expect(app.find('radio', /^Today, \d+ logs/)).toBeVisible();
   await app.captureState('reports-builder');
   await app.press(/^Notes on logs/, 'switch');
   await scrollToTop(app.find('heading', 'Include'));
@@ -81,6 +82,7 @@ test('a Plus teacher sets defaults and reports on each student', async ({ app, p
 test('reports on edge cases', async ({ app }) => {
   await app.open({ data: 'edgeCases' });
   await openBuilder(app, /^No logs/);
+  await expect(app.find('radio', /^Today, 0 logs/)).toBeVisible();
   await app.captureState('reports-builder-no-term');
   await app.press(/^Custom/, 'radio');
   await scrollToTop(app.find('radio', /^Custom/));
