@@ -1,5 +1,5 @@
 import { getISODay } from 'date-fns';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createDateRange } from '@/domain/dateRange';
 import { formatHour, formatTimeSlot } from '@/domain/heatmap';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createDateRange } from '@/domain/dateRange';
 import { createStudentNames, createTestSchool } from '@/tests/support/testSchool';

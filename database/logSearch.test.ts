@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MAX_SEARCH_LENGTH } from '@/domain/search';
 import { createTestSchool } from '@/tests/support/testSchool';

@@ -4,10 +4,12 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { formatLogCount, formatTimeSlot } from '@/domain/heatmap';
-import type { Polarity } from '@/domain/polarity';
 import { formatCount } from '@/domain/text';
 
 import { HeatmapGrid, type HeatmapGridProps } from './HeatmapGrid';
+
+/** An en dash and a word joiner, which keeps a span of hours on one line. */
+const NON_BREAKING_DASH = '–\u2060';
 
 function BusiestSlotRow({ heatmap, polarity, onSelect }: HeatmapGridProps): ReactNode {
   const [busiestCell, ...tiedCells] = heatmap.busiestCells;
@@ -19,7 +21,7 @@ function BusiestSlotRow({ heatmap, polarity, onSelect }: HeatmapGridProps): Reac
     <RowGroup>
       <ListRow
         leading={<IconTile name="flame-outline" tone={polarity ?? 'primary'} />}
-        title={`Most on ${formatTimeSlot(slot)}`}
+        title={`Most on ${formatTimeSlot(slot).replace('–', NON_BREAKING_DASH)}`}
         subtitle={`${formatLogCount(logCount, polarity)}${tie}`}
         onPress={onSelect && (() => onSelect(slot))}
       />

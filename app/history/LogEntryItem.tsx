@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
     paddingVertical: spacing.xs,
   },
-  studentName: { flex: 1 },
+  studentName: { flex: 1, minWidth: 0 },
 });

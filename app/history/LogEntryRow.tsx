@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  lineText: { flex: 1 },
+  lineText: { flex: 1, minWidth: 0 },
 });

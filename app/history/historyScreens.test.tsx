@@ -113,7 +113,7 @@ describe('Log Edit', () => {
     await press('Save');
     await press('Back');
 
-    expect(screen.getByLabelText(/^7B.*\+0, −1/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('7B, 3 students, 1 log today, 0% positive')).toBeOnTheScreen();
   });
 
   test('an archived behaviour is the selected option, and other archived ones are hidden', async () => {

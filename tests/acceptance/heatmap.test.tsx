@@ -33,7 +33,7 @@ test('acceptance 10: a free user sees a locked preview, and the grid after a pur
 test('a lapse locks an open heatmap', async () => {
   const app = await openClassBoard('purchased');
   await press(/^Heatmap/);
-  expect(screen.getByText('Most on Fridays, 14:00–15:00')).toBeOnTheScreen();
+  expect(screen.getByText('Most on Fridays, 14:00–\u206015:00')).toBeOnTheScreen();
 
   app.billing.setState('lapsed');
   await app.enterForeground();
@@ -60,7 +60,7 @@ test('a shorter range drops older logs, and the sentence names the tie', async (
   await press('7 days');
 
   expect(
-    screen.getByLabelText('Most on Mondays, 09:00–10:00, 1 log, tied with 1 other time'),
+    screen.getByLabelText('Most on Mondays, 09:00–\u206010:00, 1 log, tied with 1 other time'),
   ).toBeOnTheScreen();
 });
 

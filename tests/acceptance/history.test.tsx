@@ -22,3 +22,21 @@ test('acceptance 4: a time edited from Recent Logs shows in Student Detail and s
     { occurredAt: '2027-01-12T09:15:00', editedAt: app.services.clock.getNow().toISOString() },
   ]);
 });
+
+test.each([
+  ['Student Detail', () => activateTile('Aisha Khan', 'longpress')],
+  ['Class Summary', () => press('Summary')],
+])('%s opens Log Edit and shows the change on return', async (_screenName, openScreen) => {
+  const app = await createTestApp();
+  const { students } = await app.addClass('7B', ['Aisha Khan']);
+  await app.addLog(students[0], 'On task', '2027-01-12T10:00:00');
+  await app.launch();
+  await press(/^7B/);
+  await openScreen();
+
+  await press(/^On task, 10:00/);
+  await pickDateTime('Date', '2027-01-11');
+  await press('Save');
+
+  expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
+});

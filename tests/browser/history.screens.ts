@@ -39,10 +39,12 @@ test('recent logs and log edit', async ({ app, page }) => {
   await app.press('Retry');
   await app.press('Show all logs');
 
+  // In a browser the list renders more rows only in idle time, so each step leaves a pause.
+  await page.getByTestId('logList').hover();
   await expect(async () => {
-    await page.getByTestId('logList').evaluate((list) => list.scrollBy(0, 3000));
-    await expect(app.findText('Friday 8 January')).toBeVisible({ timeout: 200 });
-  }).toPass({ intervals: [100] });
+    await page.mouse.wheel(0, 2500);
+    expect(await app.findText('Friday 8 January').count()).toBe(1);
+  }).toPass({ intervals: [750] });
 });
 
 test('a whole-class log', async ({ app, page }) => {
