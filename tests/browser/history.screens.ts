@@ -2,7 +2,17 @@ import { expect, test } from './support/fixtures';
 
 const SEARCH_LABEL = 'Search names and notes';
 
+/**
+ * react-native-web renders further rows in an idle callback without a timeout, and headless Chromium
+ * can stop granting idle periods after a scroll. React Native uses a 50 ms timer.
+ */
+function addIdleCallbackTimeout() {
+  const requestIdle = globalThis.requestIdleCallback;
+  globalThis.requestIdleCallback = (callback) => requestIdle(callback, { timeout: 50 });
+}
+
 test('recent logs and log edit', async ({ app, page }) => {
+  await page.addInitScript(addIdleCallbackTimeout);
   await app.open({ data: 'demo' });
   await app.press('Recent logs');
   await expect(app.findText('Today')).toBeVisible();
@@ -39,12 +49,11 @@ test('recent logs and log edit', async ({ app, page }) => {
   await app.press('Retry');
   await app.press('Show all logs');
 
-  // In a browser the list renders more rows only in idle time, so each step leaves a pause.
   await page.getByTestId('logList').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 2500);
     expect(await app.findText('Friday 8 January').count()).toBe(1);
-  }).toPass({ intervals: [750] });
+  }).toPass({ intervals: [250] });
 });
 
 test('a whole-class log', async ({ app, page }) => {
