@@ -1,1 +1,1 @@
-module.exports = { presets: ['expo/internal/babel-preset'] };
+module.exports = { presets: ['babel-preset-expo'] };

@@ -13,9 +13,11 @@ import { withSqlFaults } from './sqlFaults';
 const options = readDevOptions();
 const clockOffsetMs = options.now ? new Date(options.now).getTime() - Date.now() : 0;
 
+const databaseName = `${options.data ?? 'chalktally'}.db`;
+
 const device = {
-  ...createDeviceServices(`${options.data ?? 'chalktally'}.db`),
-  ...(Platform.OS === 'web' ? createBrowserStandIns() : {}),
+  ...createDeviceServices(databaseName),
+  ...(Platform.OS === 'web' ? createBrowserStandIns(databaseName) : {}),
   clock: { getNow: () => new Date(Date.now() + clockOffsetMs) },
 };
 

@@ -15,16 +15,22 @@ export interface CachedEntitlement extends StoreEntitlement {
   ageMilliseconds: number;
 }
 
-export const CACHE_LIFETIME_DAYS = 30;
+const CACHE_LIFETIME_MS = milliseconds({ days: 30 });
+const MAX_CLOCK_CORRECTION_MS = milliseconds({ hours: 1 });
 
 export function createCachedEntitlement(answer: StoreEntitlement, now: Date): CachedEntitlement {
   const checkedAt = now.toISOString();
   return { ...answer, checkedAt, observedAt: checkedAt, ageMilliseconds: 0 };
 }
 
-/** Adds the time since `cache.observedAt` to the age. A clock that moved back adds nothing. */
+/**
+ * Adds the time since `cache.observedAt` to the age. A clock that was set back hides how much time
+ * has passed, so it ends the cache's lifetime; a small correction only adds nothing.
+ */
 export function advanceCacheAge(cache: CachedEntitlement, now: Date): CachedEntitlement {
-  const elapsedMilliseconds = Math.max(0, now.getTime() - Date.parse(cache.observedAt));
+  const clockDeltaMs = now.getTime() - Date.parse(cache.observedAt);
+  const wasSetBack = clockDeltaMs < -MAX_CLOCK_CORRECTION_MS;
+  const elapsedMilliseconds = wasSetBack ? CACHE_LIFETIME_MS : Math.max(0, clockDeltaMs);
   return {
     ...cache,
     observedAt: now.toISOString(),
@@ -35,7 +41,7 @@ export function advanceCacheAge(cache: CachedEntitlement, now: Date): CachedEnti
 /** The one rule for Plus. It ignores `expiresAt`, since a subscription can renew while offline. */
 export function grantsPlus(cache: CachedEntitlement | null, now: Date): boolean {
   if (!cache?.plus) return false;
-  return advanceCacheAge(cache, now).ageMilliseconds < milliseconds({ days: CACHE_LIFETIME_DAYS });
+  return advanceCacheAge(cache, now).ageMilliseconds < CACHE_LIFETIME_MS;
 }
 
 export interface PlusStatus extends Omit<StoreEntitlement, 'plus'> {

@@ -189,7 +189,7 @@ describe('refresh', () => {
 
   test.each([
     [30 * 24 - 1, /^Subscription active/],
-    [30 * 24 + 1, /^Subscription not confirmed for 30 days/],
+    [30 * 24 + 1, /^Subscription needs checking/],
   ])('after %i hours offline the status matches %s', async (hourCount, expectedStatus) => {
     const app = await openSettings('purchased');
     app.billing.setState('unreachable');

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 import { EntitlementSaveError } from '@/billing/entitlement';
 import type { Plan, PlanId } from '@/billing/types';
-import { CACHE_LIFETIME_DAYS, type PlusStatus } from '@/domain/entitlement';
+import { type PlusStatus } from '@/domain/entitlement';
 import { formatCalendarDate, toCalendarDate, type CalendarDate } from '@/domain/wallClock';
 
 export const STORE =
@@ -56,6 +56,6 @@ export function describePlusStatus(status: PlusStatus, today: CalendarDate): str
       // A refund ends Plus before `expiresAt`.
       return `${source} ended${endDay && endDay <= today ? ` on ${endText}` : ''}. Everything you made is kept.`;
     case 'unverified':
-      return `${source} not confirmed for ${CACHE_LIFETIME_DAYS} days. Go online to unlock Plus again.`;
+      return `${source} needs checking. Go online to unlock Plus again.`;
   }
 }

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { ClassesByYear } from '@/components/ClassesByYear';
 import { QueryView } from '@/components/QueryView';
 import { Button } from '@/components/ui/Button';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { formatGrade, type SchoolClass } from '@/domain/schoolClass';
+import type { SchoolClass } from '@/domain/schoolClass';
 import { useClasses } from '@/queries/classes';
 
 import type { ScreenProps } from '../navigation';
@@ -26,21 +25,12 @@ export function ArchivedClassesScreen({ navigation }: ScreenProps<'ArchivedClass
         </StateMessage>
       );
     }
-    const schoolYears = [...new Set(classes.map(({ schoolYear }) => schoolYear))];
-    return schoolYears.map((year) => (
-      <RowGroup key={year} title={year}>
-        {classes
-          .filter(({ schoolYear }) => schoolYear === year)
-          .map(({ id, name, grade }) => (
-            <ListRow
-              key={id}
-              title={name}
-              value={formatGrade(grade) ?? undefined}
-              onPress={() => navigation.navigate('ClassBoard', { classId: id })}
-            />
-          ))}
-      </RowGroup>
-    ));
+    return (
+      <ClassesByYear
+        classes={classes}
+        onPress={({ id }) => navigation.navigate('ClassBoard', { classId: id })}
+      />
+    );
   }
 
   return (

@@ -1,13 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
+import { ClassesByYear } from '@/components/ClassesByYear';
 import { QueryScreen } from '@/components/QueryView';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Typography } from '@/components/ui/Typography';
 import { convertStudentsToEntries } from '@/domain/rosterPreview';
-import { formatGrade, type SchoolClass } from '@/domain/schoolClass';
-import { joinDetails } from '@/domain/text';
+import type { SchoolClass } from '@/domain/schoolClass';
 import { useStudents } from '@/queries/students';
 
 import { NoNamesScreen } from './NoNamesScreen';
@@ -52,26 +50,12 @@ export function ClassCopyStep({ classes, destination, onBack }: ClassCopyStepPro
   useBackOverride(sourceClass ? () => setSourceClass(null) : onBack);
   if (sourceClass) return <ClassPreview sourceClass={sourceClass} destination={destination} />;
 
-  const schoolYears = [...new Set(classes.map(({ schoolYear }) => schoolYear))];
   return (
     <Screen title="Copy from a class" subtitle={`To ${destination.schoolClass.name}`}>
       <Typography variant="secondary" color="textSecondary">
         Only names are copied. Logs and notes stay with the old class.
       </Typography>
-      {schoolYears.map((year) => (
-        <RowGroup key={year} title={year}>
-          {classes
-            .filter(({ schoolYear }) => schoolYear === year)
-            .map((option) => (
-              <ListRow
-                key={option.id}
-                title={option.name}
-                value={joinDetails([formatGrade(option.grade), option.archived && 'Archived'])}
-                onPress={() => setSourceClass(option)}
-              />
-            ))}
-        </RowGroup>
-      ))}
+      <ClassesByYear classes={classes} onPress={setSourceClass} />
     </Screen>
   );
 }

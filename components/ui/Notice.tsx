@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
   withActions: { paddingBottom: 0 },
   body: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
-  action: { justifyContent: 'center' },
+  action: { maxWidth: '100%', justifyContent: 'center' },
 });

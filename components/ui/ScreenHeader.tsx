@@ -1,14 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
+import type { TextVariant } from '@/theme/typography';
 
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
 
 /** A longer title is set smaller, so that the fixed header leaves room for the content. */
 const LONG_TITLE_LENGTH = 24;
+const NARROW_SCREEN_WIDTH = 360;
+
+function getTitleVariant({ title, isRoot }: ScreenHeaderProps, screenWidth: number): TextVariant {
+  const isNarrow = screenWidth < NARROW_SCREEN_WIDTH;
+  if (isRoot) return isNarrow ? 'title' : 'display';
+  if (title.length > LONG_TITLE_LENGTH) return 'bodyStrong';
+  return isNarrow ? 'section' : 'title';
+}
 
 export interface ScreenHeaderProps {
   title: string;
@@ -20,14 +29,14 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, subtitle, actions, isRoot }: ScreenHeaderProps): ReactNode {
   const navigation = useNavigation();
-  const titleVariant = title.length > LONG_TITLE_LENGTH ? 'bodyStrong' : 'title';
+  const { width } = useWindowDimensions();
   return (
     <View style={styles.header}>
       {!isRoot && <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />}
-      <View style={styles.text}>
+      <View style={[styles.text, !isRoot && styles.textAfterButton]}>
         <Typography
           role="heading"
-          variant={isRoot ? 'display' : titleVariant}
+          variant={getTitleVariant({ title, isRoot }, width)}
           maxFontSizeMultiplier={1.4}
         >
           {title}
@@ -52,10 +61,11 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
+  textAfterButton: { marginLeft: spacing.xs },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import type { DeviceServices } from '@/services/types';
 
+import { createBrowserDatabaseFile } from './browserDatabaseFile';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFileStore } from './browserFileStore';
 import { browserLinks } from './browserLinks';
@@ -9,8 +10,9 @@ import { browserPrinter } from './browserPrinter';
 import { browserSharing } from './browserSharing';
 
 /** Returns replacements for the services that only a phone provides. */
-export function createBrowserStandIns(): Partial<DeviceServices> {
+export function createBrowserStandIns(databaseName: string): Partial<DeviceServices> {
   return {
+    databaseFile: createBrowserDatabaseFile(databaseName),
     files: browserFileStore,
     documentPicker: browserDocumentPicker,
     imagePicker: browserImagePicker,

@@ -117,4 +117,6 @@ test('first run, notices and a database that fails to open', async ({ app, page 
   await app.press(/Manual · /);
   await expect(app.findText('Check and restore')).toBeVisible();
   await app.captureState('backup-restore-confirm-database-failure');
+  await app.press('Replace and restore');
+  await expect(app.findText('My classes')).toBeVisible();
 });

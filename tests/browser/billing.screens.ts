@@ -34,7 +34,7 @@ test('paywall and subscription states', async ({ app, page }) => {
     globalThis.devServices.clock.getNow = () => new Date(2027, 1, 20, 9);
   });
   await enterForeground(page);
-  await expect(app.findText(/not confirmed for 30 days/)).toBeVisible();
+  await expect(app.findText(/needs checking/)).toBeVisible();
   await app.captureState('billing-status-unverified');
   await setBillingState(page, 'lapsed');
   await app.press('Check now');
