@@ -32,7 +32,7 @@ async function restartOnBoard() {
 async function openStudentEditor() {
   await openBoard();
   await activateTile('Zara Adams', 'longpress');
-  await press(/^Edit student/);
+  await press(/Edit student$/);
 }
 
 const listTileNames = () =>

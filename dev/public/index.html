@@ -21,6 +21,12 @@
         flex-shrink: 0;
       }
     </style>
+    <script>
+      // react-native-web renders further list rows in an idle callback without a timeout, and
+      // Chromium can stop granting idle periods after a scroll. React Native uses a 50 ms timer.
+      const requestIdle = window.requestIdleCallback;
+      if (requestIdle) window.requestIdleCallback = (task) => requestIdle(task, { timeout: 50 });
+    </script>
   </head>
   <body>
     <div id="root"></div>

@@ -2,17 +2,7 @@ import { expect, test } from './support/fixtures';
 
 const SEARCH_LABEL = 'Search names and notes';
 
-/**
- * react-native-web renders further rows in an idle callback without a timeout, and headless Chromium
- * can stop granting idle periods after a scroll. React Native uses a 50 ms timer.
- */
-function addIdleCallbackTimeout() {
-  const requestIdle = globalThis.requestIdleCallback;
-  globalThis.requestIdleCallback = (callback) => requestIdle(callback, { timeout: 50 });
-}
-
 test('recent logs and log edit', async ({ app, page }) => {
-  await page.addInitScript(addIdleCallbackTimeout);
   await app.open({ data: 'demo' });
   await app.press('Recent logs');
   await expect(app.findText('Today')).toBeVisible();
