@@ -40,6 +40,20 @@ test.each([
   ['a title above a numbered list', 'Kingfishers\n', '{N}. {F} {L}'],
   ['a title with a class code', 'Science 7B\n', '{F} {L}'],
   ['a title and a teacher', 'Oak Class\nMrs Ward\n\n', '{F} {L}'],
+  ['a one-word title', 'Oak\n', '{F} {L}'],
+  ['a one-word title above "Last, First"', 'Oak\n', '{L}, {F}'],
+  ['a one-word title above columns', 'Oak\n', '{F}\t{L}'],
+  ['a title with a colon', 'Here are the names:\n', '{F} {L}'],
+  ['a tutor group as the title', 'Tutor group: Oak, Mrs Ward\n', '{F} {L}'],
+  ['a subject as the title', 'Triple Science\n\n', '{F} {L}'],
+  ['emoji bullets', '', '👉{F} {L}'],
+  ['Roman numerals', '', 'iv. {F} {L}'],
+  ['numbers with a hyphen', '', '1{N}-{F} {L}'],
+  ['full stops', '', '{F} {L}.'],
+  ['a year after the name', '', '{F} {L} Year 7'],
+  ['an unquoted comma in another column', 'Name,Clubs\n', '{F} {L},Art,Chess'],
+  ['values written as formulas', 'First,Last\n', '="{F}",="{L}"'],
+  ['an unlisted staff role', 'Name,Role\nHelen Ward,Non-editing teacher\n', '{F} {L},Student'],
   ['a Markdown code fence', '```text\n', '{F} {L}'],
   ['trailing commas', '', '{F} {L},'],
   ['non-breaking and zero-width spaces', '', '\u200B{F}\u00A0{L}\u00A0'],
@@ -79,6 +93,8 @@ test.each([
   ['email recipients', buildRows('{F} {L} <s{N}@example.org>', '; ')],
   ['numbers', buildRows('{N}. {F} {L}', ' ')],
   ['"and"', 'Aisha Khan, José Muñoz and Finn O’Brien'],
+  ['slashes', buildRows('{F} {L}', ' / ')],
+  ['a group label', `Red table: ${buildRows('{F} {L}', ', ')}`],
   ['a label before it', `Students: ${buildRows('{F} {L}', ', ')}`],
   ['a title above it', `Students:\n${buildRows('{F} {L}', ', ')}`],
 ])('reads one line of names with %s', (_, text) => {
@@ -110,6 +126,8 @@ test.each([
   ['ليلى الحسن', 'ليلى|الحسن'],
   ['प्रिया शर्मा', 'प्रिया|शर्मा'],
   ['A. Khan', 'A.|Khan'],
+  ['Cara Wu.', 'Cara|Wu'],
+  ['Aisha K.', 'Aisha|K.'],
   ['John Smith, Jr.', 'John|Smith Jr.'],
   ['van der Berg, Lotte', 'Lotte|van der Berg'],
   ['Page, Ellie', 'Ellie|Page'],
@@ -123,6 +141,44 @@ test.each([
 test('reads a list that mixes both name orders', () => {
   expect(parseNames('Aisha Khan\nMuñoz, José\nFinn O’Brien')).toEqual(EXPECTED_NAMES);
 });
+
+test.each(['and', '&'])('reads two students that "%s" joins in a list', (conjunction) => {
+  expect(parseNames(`Aisha Khan ${conjunction} José Muñoz\nFinn O’Brien`)).toEqual(EXPECTED_NAMES);
+});
+
+test('reads every member of each labelled group', () => {
+  const text = 'Table 1: Aisha, Ben\nTable 2: Cara, Dan and Eve';
+  expect(parseNames(text)).toEqual(['Aisha', 'Ben', 'Cara', 'Dan', 'Eve']);
+});
+
+test('keeps the surname column beside two-word first names under "Name"', () => {
+  const text = 'Name,Surname\nMary Jane,Watson\nAnna Maria,Lopez';
+  expect(parseNames(text)).toEqual(['Mary Jane|Watson', 'Anna Maria|Lopez']);
+});
+
+test('keeps a one-word name in a table that has rows without a name', () => {
+  const text = 'Name,Year\nAisha Khan,7\nSuki,7\nBen Lee,7\n,7\n,7';
+  expect(parseNames(text)).toEqual(['Aisha|Khan', 'Suki', 'Ben|Lee']);
+});
+
+test('keeps a first student who alone has a remark with a digit', () => {
+  expect(parseNames('Aisha Khan (from 12/1)\nJosé Muñoz\nFinn O’Brien')).toEqual(EXPECTED_NAMES);
+});
+
+test('skips the statistics under a table', () => {
+  expect(parseNames('Student,Quiz\nAisha Khan,3\nHighest,3\nLowest,3')).toEqual(['Aisha|Khan']);
+});
+
+test('reads NULL as a missing name', () => {
+  expect(parseNames('First,Last\nAisha,Khan\nSuki,NULL')).toEqual(['Aisha|Khan', 'Suki']);
+});
+
+test.each(['Aisha\nBen\nCara\n', 'Aisha\n\nBen\n\nCara'])(
+  'keeps the first line of the first names %j',
+  (text) => {
+    expect(parseNames(text)).toEqual(['Aisha', 'Ben', 'Cara']);
+  },
+);
 
 test('keeps the lines after an unbalanced quote', () => {
   expect(parseNames('"Aisha Khan\nJosé Muñoz\nFinn O’Brien')).toEqual(EXPECTED_NAMES);
@@ -153,6 +209,7 @@ describe('private data', () => {
     '{F} {L}, s{N}@example.org',
     '{F} {L} Tiger12{N}',
     '{F} {L} - sunshine',
+    '{F} {L} / sunshine',
     '{F} {L} (sunshine)',
     '{F} {L} password: sunshine',
     '{F} {L}\ta.khan',
@@ -194,8 +251,10 @@ describe('ambiguous text', () => {
   test.each([
     ['an unknown header', 'Imię,Nazwisko,Nr\n', '{F},{L},{N}', 'unknownHeader'],
     ['one unknown name header', 'First name,Whānau\n', '{F},{L}', 'unknownHeader'],
+    ['"Last,First" that overruns the header', 'Name,Class\n', '{L},{F},7B', 'unknownHeader'],
     ['a word beside a full name', '', '{F} {L},Red', 'unknownColumns'],
     ['a guardian beside a full name', '', '{F} {L}\tSara {L}', 'unknownColumns'],
+    ['two space-aligned full names', '', '{F} {L}    Sara {L}', 'unknownColumns'],
     ['a password beside a first name', '', '{F}\tsunshine', 'unknownColumns'],
     ['logins alone', '', 'user{N}\tsunshine', 'unknownColumns'],
     ['three columns of words', '', '{F}\tMarie\t{L}', 'unknownColumns'],
@@ -203,9 +262,22 @@ describe('ambiguous text', () => {
     expect(parseRoster(prefix + buildRows(template))).toMatchObject({ students: [], ambiguity });
   });
 
-  test.each(['{L}\t{F}', '{F}, {L}, 7B'])('reports the assumed name order of "%s"', (template) => {
-    expect(parseRoster(buildRows(template)).ambiguity).toBe('nameOrder');
-  });
+  test.each(['{L}\t{F}', '{L},{F}', '{F}, {L}, 7B'])(
+    'reports the assumed name order of "%s"',
+    (template) => {
+      expect(parseRoster(buildRows(template)).ambiguity).toBe('nameOrder');
+    },
+  );
+
+  test.each(['Suki\nAisha Khan\nBen Carter', 'Suki\n\nAisha\nBen'])(
+    'flags the first line of %j, which may be a title or a student',
+    (text) => {
+      expect(parseRoster(text).entries[0]).toMatchObject({
+        name: { firstName: 'Suki' },
+        exclusion: 'uncertain',
+      });
+    },
+  );
 
   test('gives no students for one spreadsheet row of single words', () => {
     expect(parseNames('Aisha\tKhan\tSunshine')).toEqual([]);

@@ -1,5 +1,12 @@
 import { isNameHeader, parseHeader, type Header } from './rosterHeaders';
-import { extractNameText, hasTitleWord, isCategoryValue, isLabel, isRole } from './rosterNames';
+import {
+  extractNameText,
+  hasStaffTitle,
+  hasTitleWord,
+  isCategoryValue,
+  isLabel,
+  isRole,
+} from './rosterNames';
 import { HEADER_SEARCH_ROW_COUNT, isMajority, isMultiCellRow, type Row } from './rosterTable';
 
 /** A column that holds text which could be names. */
@@ -36,9 +43,10 @@ function sampleCells(rows: Row[], index: number): string[] {
 /** True for a title or total row, which says nothing about the content of the columns. */
 export function isLabelRow(row: Row): boolean {
   const [firstCell = '', secondCell = ''] = row.filter(Boolean);
-  const texts = [firstCell, secondCell].map(extractNameText).filter(Boolean);
+  const [firstText, secondText] = [firstCell, secondCell].map(extractNameText).filter(Boolean);
   if (firstCell.endsWith(':')) return true;
-  return texts.length > 0 && texts.every(isLabel);
+  if (!firstText || !isLabel(firstText)) return false;
+  return !secondText || isLabel(secondText) || hasStaffTitle(secondText);
 }
 
 function isNameCell(cell: string): boolean {
@@ -89,7 +97,7 @@ function findHeaderIndex(rows: Row[]): number {
 }
 
 /** Under a name header one name suffices: "M" is then an initial, not a gender. */
-function holdsNames(cells: string[], header: Header | null): boolean {
+function containsNames(cells: string[], header: Header | null): boolean {
   if (header?.field === 'private' || header?.field === 'role') return false;
   if (isNameHeader(header)) return cells.some((cell) => extractNameText(cell) !== '');
   return cells.length > 0 && !isMajority(cells, (cell) => !isNameCell(cell));
@@ -114,7 +122,7 @@ export function analyzeTable(rows: Row[]): TableStructure {
     headerRow,
     bodyRows,
     columns: allColumns
-      .filter(({ cells, header }) => holdsNames(cells, header))
+      .filter(({ cells, header }) => containsNames(cells, header))
       .map(({ cells, ...column }) => ({
         ...column,
         samples: cells.map(extractNameText).filter(Boolean),

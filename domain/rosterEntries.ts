@@ -1,20 +1,18 @@
 import { findColumns, type RosterColumn, type TableStructure } from './rosterColumns';
-import { isNameHeader, mentionsCredentials, parseHeader } from './rosterHeaders';
+import { findRowExclusions, type RowExclusion } from './rosterExclusions';
+import { isNameHeader, parseHeader } from './rosterHeaders';
 import { CONJUNCTION, type ColumnMapping, type NameColumns } from './rosterMapping';
 import {
   extractNameText,
-  hasListMarker,
   hasStaffTitle,
   isLabel,
-  isStaffRole,
   removeListMarker,
   splitFullName,
 } from './rosterNames';
-import { isMajority, isMultiCellRow, type Row } from './rosterTable';
+import { isMultiCellRow, type Row } from './rosterTable';
 import { formatStudentName, type StudentName } from './student';
 
-export type Exclusion =
-  'heading' | 'notStudent' | 'noFirstName' | 'noName' | 'uncertain' | 'formerStudent';
+export type Exclusion = RowExclusion | 'noFirstName' | 'noName' | 'formerStudent';
 
 /** One line of the source, or one name of a line that has several. */
 export interface RosterEntry {
@@ -89,41 +87,9 @@ function createRowReader(
   };
 }
 
-/** Returns the one-cell rows that a blank line separates from the top or bottom of a table. */
-function findDetachedRows({ bodyRows, headerRow }: TableStructure): Row[] {
-  const isTableRow = bodyRows.map(isMultiCellRow);
-  const nonBlankRows = bodyRows.filter((row) => row.length > 0);
-  if (!isMajority(nonBlankRows, isMultiCellRow)) return [];
-  const isBlank = bodyRows.map((row) => row.length === 0);
-  const titleEndIndex = headerRow ? -1 : isBlank.lastIndexOf(true, isTableRow.indexOf(true));
-  const footerIndex = isBlank.indexOf(true, isTableRow.lastIndexOf(true));
-  return bodyRows.filter(
-    (_, index) => index < titleEndIndex || (footerIndex !== -1 && index > footerIndex),
-  );
-}
-
-/** Returns a list's first line if it alone lacks a list marker, or it alone has a digit. */
-function findListTitleRows({ bodyRows, headerRow }: TableStructure): Row[] {
-  const [firstRow, ...laterRows] = bodyRows.filter((row) => row.length > 0);
-  if (headerRow || !firstRow || laterRows.length < 2) return [];
-  const isMarked = ([cell = '']: Row): boolean => hasListMarker(cell);
-  const hasDigit = (row: Row): boolean => /\d/.test(row.join(''));
-  const isTitle =
-    (!isMarked(firstRow) && laterRows.every(isMarked)) ||
-    (hasDigit(firstRow) && !isMarked(firstRow) && !laterRows.some(hasDigit));
-  return isTitle ? [firstRow] : [];
-}
-
-/** True when a missing or extra cell may have moved a password into a name column. */
-function isMisaligned(row: Row, headerRow: Row): boolean {
-  const headerLength = headerRow.map(Boolean).lastIndexOf(true) + 1;
-  return row.length < headerLength || row.slice(headerRow.length).some(Boolean);
-}
-
 function readRows(structure: TableStructure, columnMapping: ColumnMapping): RosterEntry[] {
-  const { bodyRows, headerRow, columns, roleIndex } = structure;
-  const headingRows = new Set([...findDetachedRows(structure), ...findListTitleRows(structure)]);
-  const hasCredentials = headerRow?.some(mentionsCredentials);
+  const { bodyRows, headerRow, columns } = structure;
+  const exclusions = findRowExclusions(structure);
   const readRow = columnMapping === 'everyCell' ? null : createRowReader(structure, columnMapping);
 
   function readEveryCell(row: Row): RosterEntry[] {
@@ -136,18 +102,15 @@ function readRows(structure: TableStructure, columnMapping: ColumnMapping): Rost
 
   // A header without a known name column may be a student's row, so it stays visible.
   const isHeaderUnknown = headerRow && !columns.some(({ header }) => isNameHeader(header));
-  if (isHeaderUnknown) headingRows.add(headerRow);
+  if (isHeaderUnknown) exclusions.set(headerRow, 'heading');
 
   return (isHeaderUnknown ? [headerRow, ...bodyRows] : bodyRows).flatMap((row) => {
     if (row.length === 0) return [];
     const entries = readRow ? [readRow(row)] : readEveryCell(row);
-    if (headingRows.has(row) || (readRow && isMultiCellRow(row) && row[0]?.endsWith(':')))
-      return entries.map((entry) => excludeEntry(entry, 'heading'));
-    if (roleIndex !== null && isStaffRole(row[roleIndex] ?? ''))
-      return entries.map((entry) => excludeEntry(entry, 'notStudent'));
-    if (headerRow && hasCredentials && isMisaligned(row, headerRow))
-      return entries.map((entry) => excludeEntry(entry, 'uncertain'));
-    return entries;
+    // With `everyCell`, the cells that follow a label such as "Students:" are names.
+    const isLabelled = row[0]?.endsWith(':') && (readRow || !isMultiCellRow(row));
+    const exclusion = isLabelled ? 'heading' : exclusions.get(row);
+    return exclusion ? entries.map((entry) => excludeEntry(entry, exclusion)) : entries;
   });
 }
 
@@ -187,5 +150,6 @@ export function readEntries(
       return { name, sourceText: text, exclusion: 'heading' };
     });
   const entries = restoreNamesakeNumbers(readRows(structure, columnMapping));
-  return [...titleEntries, ...excludeInterleavedFields(entries)];
+  const hasColumns = structure.bodyRows.some(isMultiCellRow);
+  return [...titleEntries, ...(hasColumns ? entries : excludeInterleavedFields(entries))];
 }

@@ -53,16 +53,28 @@ function mapNameHeaders({ columns, bodyRows }: TableStructure): NameColumns | nu
   const part = first ?? last;
   if (first && last) return mapColumns(first, last);
   if (!part) return full ? mapColumns(full) : null;
-  if (full && (containsColumn(bodyRows, full, part) || isMajority(full.samples, isFullName)))
-    return mapColumns(full);
-  if (full) return first ? mapColumns(first, full) : mapColumns(full, last);
+  if (full && containsColumn(bodyRows, full, part)) return mapColumns(full);
+  if (full && last) return mapColumns(full, last);
+  // A preferred first name need not occur in the full name.
+  if (full) return isMajority(full.samples, isFullName) ? mapColumns(full) : mapColumns(part, full);
   // The other half of the name may be under a header that is not in the alias table.
   return columns.some(({ header }) => header === null) ? null : mapColumns(part);
 }
 
+/** True for "Khan,Aisha,7B" under "Name,Class", where the surplus cell may be half of the name. */
+function hasSplitNames(
+  { headerRow, bodyRows }: TableStructure,
+  { firstNameIndex, lastNameIndex }: NameColumns,
+): boolean {
+  const isSplit = (row: Row): boolean =>
+    row.slice(headerRow?.length).some(Boolean) && !isFullName(row[firstNameIndex] ?? '');
+  return lastNameIndex === null && isMajority(bodyRows.filter(isMultiCellRow), isSplit);
+}
+
 function inferFromHeader(structure: TableStructure): InferredMapping {
   const columnMapping = mapNameHeaders(structure);
-  if (!columnMapping) return requireSelection('unknownHeader');
+  if (!columnMapping || hasSplitNames(structure, columnMapping))
+    return requireSelection('unknownHeader');
   const nameColumns = structure.columns.filter(({ header }) => isNameHeader(header));
   const fields = nameColumns.map(({ header }) => header?.field);
   const hasAlternative =
@@ -100,12 +112,12 @@ function inferFromColumnPair(
   hasTypedCommas: boolean,
 ): InferredMapping {
   const completeRows = rows.filter((row) => row[left.index] && row[right.index]);
-  const holdsFullNames = ({ index }: RosterColumn): boolean =>
+  const containsFullNames = ({ index }: RosterColumn): boolean =>
     isMajority(completeRows, (row) => isFullName(extractNameText(row[index] ?? '')));
   const isCaseDifferent =
     isMajority(left.samples, isLowerCase) !== isMajority(right.samples, isLowerCase);
 
-  if (right.index !== left.index + 1 || isCaseDifferent || holdsFullNames(left))
+  if (right.index !== left.index + 1 || isCaseDifferent || containsFullNames(left))
     return requireSelection('unknownColumns');
   if (hasTypedCommas && left.index === 0) {
     const hasFurtherCells = completeRows.some((row) => row.filter(Boolean).length > 2);
@@ -114,7 +126,7 @@ function inferFromColumnPair(
       ambiguity: hasFurtherCells ? 'nameOrder' : null,
     };
   }
-  if (holdsFullNames(right)) return requireSelection('unknownColumns');
+  if (containsFullNames(right)) return requireSelection('unknownColumns');
   return { columnMapping: mapColumns(left, right), ambiguity: 'nameOrder' };
 }
 

@@ -13,13 +13,19 @@ const WRITTEN_DATE = new RegExp(
   'i',
 );
 
-/** A bullet, a checkbox, "1.", "(1)", "#1" or "a)". An initial such as "A." is not a marker. */
-const LIST_MARKER =
-  /^(?:[-–—*+>•·‣⁃◦▪■□●○☐☑✓✔➢\uF0A7\uF0B7] ?(?:\[[ xX]?\] )?|[(#]?\d+(?:[.):] ?| ?[-–—] | )|[a-z]\. |\(?[a-zA-Z]\) )/;
+/** Punctuation, a symbol or emoji, or Word's private-use bullet, with an optional checkbox. */
+const BULLET =
+  /(?:[-–—*+>•·‣⁃\u2190-\u2BFF\uF0A7\uF0B7]|[\uD83C-\uD83E].)\uFE0F? ?(?:\[[ xX]?\] )?/;
+/** "1.", "(1)", "#1", "a)" or "iv.". An initial such as "A." is not an ordinal. */
+const ORDINAL = /[(#]?\d+(?:[.):] ?| ?[-–—] |-(?=[^\d-]+$)| )|(?:[a-z]|[ivx]+)\. |\(?[a-zA-Z]\) /;
+const LIST_MARKER = new RegExp(`^(?:${BULLET.source}|${ORDINAL.source})`);
 const LEADING_LABEL = /^(?:name|student|pupil)s?: /i;
 const LEADING_ID = /^\S{0,12}\d{3}\S{0,12} (?:[-–—] )?/;
 const BRACKETED_TEXT = /\([^()]*\)|\[[^[\]]*\]|[*†]/g;
-const DETAIL_SEPARATOR = /[\t;:|<(]|\b(?:password|username|e-?mail)\b|\b(?:dob|born|id) [\d;]/i;
+const DETAIL_SEPARATOR =
+  /[\t;:|<(]|\b(?:password|username|e-?mail)\b|\b(?:dob|born|id) [\d;]| (?:year|grade) \d/i;
+/** The full stop of an initial or of "Jr." is part of the name. */
+const FINAL_PUNCTUATION = /,$|(?<=\p{L}{2})(?<!\b[JS]n?r)\.$/u;
 const LETTER = /[\p{L}\uFFFD?]/u;
 
 /** Digits, symbols and "a.khan" mark a date, an id, an email address, a login or a password. */
@@ -32,19 +38,19 @@ const SURNAME_PARTICLES = /^(?:(?:van|von|der|den|de|del|della|di|da|dos|du|la|l
 
 /** Words that mark a title wherever they occur. */
 const TITLE_WORDS =
-  /(?:^| )(?:class|classes|classlist|list|register|roster|school|academy|college|report|export|exported|printed|generated|created|updated|confidential|total|totals|average|score|points|guardian|teacher|tutor|students|pupils|year|grade|group|period|term|semester|homeroom|summary|attendance)(?: |$)/i;
+  /(?:^| )(?:class|classes|classlist|list|register|roster|school|academy|college|report|export|exported|printed|generated|created|updated|confidential|total|totals|average|score|points|guardian|teacher|tutor|students|pupils|year|grade|group|period|term|semester|homeroom|summary|attendance|team|science|maths?|mathematics|history|geography)(?: |$)/i;
 
 /** Words that are also names, so they mark a label only when the text has no other word. */
 const LABEL_WORDS = new Set(
   `date possible maximum out of count number no page mean median sum end table set room
   form subject course section boys girls name names first last surname forename gender absent present
-  note notes source`.split(/\s+/),
+  note notes source highest lowest male female staff`.split(/\s+/),
 );
 
 const STAFF_TITLE = /^(?:Mr|Mrs|Ms|Miss|Mx|Dr|Prof)\.? /i;
 const STAFF_ROLE =
   /^(?:(?:co-?|class |head ?|lead )?teacher|teaching assistant|ta|aide|admin|administrator|staff|faculty|instructor|tutor|proctor|observer|designer|owner|organi[sz]er|parent|guardian|relative)(?:s|enrollment)?$/i;
-const STUDENT_ROLE = /^(?:student|pupil|learner|member|attendee)s?$/i;
+const STUDENT_ROLE = /^(?:student|pupil|learner|member|attendee)(?:s|enrollment)?$/i;
 const CATEGORY_VALUE =
   /^(?:male|female|boy|girl|yes|no|true|false|active|present|absent|[fmnouxy])$/i;
 
@@ -74,7 +80,7 @@ export function extractNameText(cell: string): string {
   const endIndex = words.findIndex((word) => !isNameWord(word));
   return (endIndex === -1 ? words : words.slice(0, endIndex))
     .join(' ')
-    .replace(/,$/, '')
+    .replace(FINAL_PUNCTUATION, '')
     .replace(/^["“]([^"“”]*)["”]?$|^([^"“”]*)"$/, '$1$2')
     .trim();
 }
@@ -125,8 +131,12 @@ export function isStaffRole(cell: string): boolean {
   return STAFF_ROLE.test(cell);
 }
 
+export function isStudentRole(cell: string): boolean {
+  return STUDENT_ROLE.test(cell);
+}
+
 export function isRole(cell: string): boolean {
-  return STAFF_ROLE.test(cell) || STUDENT_ROLE.test(cell);
+  return isStaffRole(cell) || isStudentRole(cell);
 }
 
 /** True for a role, a gender or a yes or no, which fill a column with words that are not names. */

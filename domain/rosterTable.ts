@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import { isNameHeader, parseHeader } from './rosterHeaders';
+import { normalizeRosterText } from './rosterText';
 
 /** Trimmed cells. A blank line has none. */
 export type Row = string[];
@@ -16,30 +17,13 @@ const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_LENGTH = 20_000;
 export const HEADER_SEARCH_ROW_COUNT = 30;
 
+/** Two words, then three or more spaces before another column. */
+const ALIGNED_COLUMNS = /\p{L} \S+ {3,}\S/u;
 const SEPARATOR_DIRECTIVE = /^"?sep=(.)"?[,;\t]*\n/i;
-const LINE_END = /\r\n?|[\v\f\u2028\u2029]/g;
-/** Excludes the zero-width joiner and non-joiner, which Persian and Indic names contain. */
-const INVISIBLE_CHARACTERS =
-  /[\0-\b\u001A\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
-const UNICODE_SPACE = /[\u00A0\u2000-\u200A\u202F\u205F\u3000]/g;
-/** Excel can export a million rows that hold only delimiters. */
-const BLANK_ROWS = /\n[\s,;]*\n/g;
-const SUFFIX_COMMA = /, (?=(?:Jr|Sr|II|III|IV)\b)/g;
-const INLINE_MARKER = / (?=\d{1,3}[.)] \D|• )/g;
-const PUNCTUATION_ONLY = /^[\s,;|:=_*."-]*$/;
-
-function normalizeText(text: string): string {
-  const normalized = text
-    .replace(LINE_END, '\n')
-    .replace(INVISIBLE_CHARACTERS, '')
-    .replace(UNICODE_SPACE, ' ')
-    .replace(BLANK_ROWS, '\n\n')
-    .replace(/[，、،]/g, ', ')
-    .replace(SUFFIX_COMMA, ' ')
-    .replace(/([,;]) +"/g, '$1"');
-  // "1. Aisha 2. Ben" is a list that lost its line ends.
-  return normalized.replace(/^(?:\d{1,3}[.)]|•) .*/gm, (line) => line.replace(INLINE_MARKER, '\n'));
-}
+/** A horizontal rule, or the placeholder that an export writes for a missing value. */
+const EMPTY_CELL = /^[\s,;|:=_*."-]*$|^NULL$/;
+/** Some exports write each value as a formula, so that Excel keeps it as text. */
+const TEXT_FORMULA = /^="(.*)"$/;
 
 function splitFields(text: string, delimiter: string): string[][] {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
@@ -49,7 +33,11 @@ function splitFields(text: string, delimiter: string): string[][] {
 }
 
 function trimCell(field: string): string {
-  return PUNCTUATION_ONLY.test(field) ? '' : field.trim().replace(/[ \n]+/g, ' ');
+  const cell = field
+    .trim()
+    .replace(/[ \n]+/g, ' ')
+    .replace(TEXT_FORMULA, '$1');
+  return EMPTY_CELL.test(cell) ? '' : cell;
 }
 
 function trimRow(fields: string[]): Row {
@@ -82,12 +70,15 @@ function detectDelimiter(sample: string): string {
   return candidate?.delimiter ?? ',';
 }
 
-/** Converts columns that are aligned with spaces, which only a header tells from stray spaces. */
+/** Converts columns that are aligned with spaces. Only a header tells two spaces from a typo. */
 function convertAlignedColumns(text: string): string {
-  const lines = text.split('\n', HEADER_SEARCH_ROW_COUNT).filter((line) => !/[\t;|,]/.test(line));
-  const headerRow = findHeaderRow(lines.map((line) => line.split(/ {2,}/)));
-  if (!headerRow || headerRow.filter(parseHeader).length < 2) return text;
-  return text.replace(/^ +/gm, '').replace(/ {2,}/g, '\t');
+  const lines = text.split('\n', HEADER_SEARCH_ROW_COUNT).filter((line) => /\S/.test(line));
+  const plainLines = lines.filter((line) => !/[\t;|,]/.test(line));
+  const headerRow = findHeaderRow(plainLines.map((line) => line.split(/ {2,}/)));
+  const isAligned = headerRow
+    ? headerRow.filter(parseHeader).length > 1
+    : isMajority(lines, (line) => plainLines.includes(line) && ALIGNED_COLUMNS.test(line));
+  return isAligned ? text.replace(/^ +/gm, '').replace(/ {2,}/g, '\t') : text;
 }
 
 /** Rejoins an unquoted "Last, First" that made a row longer than the header. */
@@ -102,7 +93,7 @@ function rejoinUnquotedNames(rows: string[][]): string[][] {
 }
 
 export function parseRosterTable(rawText: string): RosterTable {
-  const normalized = normalizeText(rawText);
+  const normalized = normalizeRosterText(rawText);
   const text = convertAlignedColumns(normalized.replace(SEPARATOR_DIRECTIVE, ''));
   const sample = text.slice(0, SAMPLE_LENGTH);
   const delimiter = SEPARATOR_DIRECTIVE.exec(normalized)?.[1] ?? detectDelimiter(sample);
