@@ -1,4 +1,4 @@
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
 import {
   BackupRejectedError,
@@ -12,10 +12,11 @@ import { getBackupPath } from './backupDirectory';
 
 /** The decoder is strict, so that a corrupt byte never becomes U+FFFD in a name. */
 function decodeText(bytes: Uint8Array): string {
+  const encoding = getBOMEncoding(bytes) ?? 'utf-8';
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
   } catch (cause) {
-    throw new BackupRejectedError('invalid', 'The file is not UTF-8', { cause });
+    throw new BackupRejectedError('invalid', `The bytes are not valid ${encoding}`, { cause });
   }
 }
 

@@ -23,6 +23,15 @@ describe('reading a picked file', () => {
     expect(await readPickedBackup(picked)).toEqual(SPEC_DOCUMENT);
   });
 
+  test.each([
+    ['little-endian', (bytes) => bytes],
+    ['big-endian', (bytes) => bytes.swap16()],
+  ])('%s UTF-16 with a byte-order mark is accepted', async (_, orderBytes) => {
+    const bytes = orderBytes(Buffer.from(`\uFEFF${SPEC_BACKUP_TEXT}`, 'utf16le'));
+
+    expect(await readPickedBackup(createPickedDocument(bytes))).toEqual(SPEC_DOCUMENT);
+  });
+
   test('bytes that are not UTF-8 are refused, not replaced', async () => {
     const picked = createPickedDocument(Buffer.from(SPEC_BACKUP_TEXT.replace('–', '-'), 'latin1'));
 
