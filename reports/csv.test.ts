@@ -45,6 +45,14 @@ test.each(['=1+1', '+44 7700', '-2 points', '@home', '=1+1\nsecond line'])(
   },
 );
 
+test.each(['7E1', '5/6', '1-2'])('the class name %s is marked as text', async (className) => {
+  const school = await createReportSchool();
+  const { students } = await school.addClass(className, ['Dev Patel']);
+  await school.addLog(students[0], 'On task', IN_RANGE);
+
+  expect(parseRows(await exportAllText(school))[0].Class).toBe(`'${className}`);
+});
+
 test('a name that starts like a formula is marked as text', async () => {
   const school = await createReportSchool(['=A1 Khan']);
   await school.addLog(school.students[0], 'On task', IN_RANGE);

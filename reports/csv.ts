@@ -13,8 +13,11 @@ import { loadReportSubject, type ReportRequest } from './request';
 /** Without it, Excel decodes the file with the system's legacy code page. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
-/** Papa Parse's default pattern does not match a value that has a line break. */
-const FORMULA_PREFIX = /^[=+\-@\t\r]/;
+/**
+ * Text that Excel would convert: a formula, a grade such as "5/6" (to a date), or a class such as
+ * "7E1" (to 70). Papa Parse's default pattern also misses a formula that has a line break.
+ */
+const CONVERTIBLE_TEXT = /^[=+\-@\t\r]|^\d{1,2}[-/]\d{1,2}$|^\d+E\d+$/i;
 
 interface Column {
   heading: string;
@@ -38,7 +41,7 @@ const BASE_COLUMNS: Column[] = [
 const ALL_COLUMNS: Column[] = [...BASE_COLUMNS, { heading: 'Note', getValue: (log) => log.note }];
 
 function formatLines(rows: (string | null)[][]): string {
-  return rows.length === 0 ? '' : `${unparse(rows, { escapeFormulae: FORMULA_PREFIX })}\r\n`;
+  return rows.length === 0 ? '' : `${unparse(rows, { escapeFormulae: CONVERTIBLE_TEXT })}\r\n`;
 }
 
 function formatHeader(columns: Column[]): string {
