@@ -20,6 +20,10 @@ export function hasClasses(executor: SqlExecutor): Promise<boolean> {
   return hasRows(executor, 'SELECT 1 FROM classes');
 }
 
+export function hasLogs(executor: SqlExecutor): Promise<boolean> {
+  return hasRows(executor, 'SELECT 1 FROM logs');
+}
+
 /** True if the teacher has entered a class, a library change or a school detail. */
 export function hasUserData(executor: SqlExecutor): Promise<boolean> {
   return hasRows(

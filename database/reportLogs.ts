@@ -87,7 +87,3 @@ export function listAllLogsPage(
   const cursor = [previous?.occurredAt ?? '', previous?.rowId ?? 0];
   return selectReportLogs(executor, '(logs.occurredAt, logs.rowid) > (?, ?)', cursor, PAGE_SIZE);
 }
-
-export async function checkHasLogs(executor: SqlExecutor): Promise<boolean> {
-  return (await executor.selectAll('SELECT 1 FROM logs LIMIT 1')).length > 0;
-}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useDatabase } from '@/contexts/database';
 import { useServices } from '@/contexts/services';
-import { checkHasLogs } from '@/database/reportLogs';
+import { hasLogs } from '@/database/records';
 import {
   generateReport,
   type GeneratedReport,
@@ -27,7 +27,7 @@ export function usePeriodLogCounts(
 }
 
 export function useHasLogs(): UseQueryResult<boolean> {
-  return useDatabaseQuery({ key: ['hasLogs'], reads: ['logs'], load: checkHasLogs });
+  return useDatabaseQuery({ key: ['hasLogs'], reads: ['logs'], load: hasLogs });
 }
 
 interface ReportGeneration {

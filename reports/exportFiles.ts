@@ -17,7 +17,7 @@ export interface ExportFile {
   mimeType: MimeType;
 }
 
-function sanitiseSubject(subject: string): string {
+function sanitizeSubject(subject: string): string {
   const words = subject.replace(UNSAFE_CHARACTERS, ' ').replace(/\s+/g, ' ');
   // A leading dot hides a file.
   const characters = [...words.replace(/^[. ]+/, '')];
@@ -33,7 +33,7 @@ export function describeExportFile(
   const firstDay = getFirstDay(range);
   const lastDay = getLastDay(range);
   const period = firstDay === lastDay ? firstDay : `${firstDay} to ${lastDay}`;
-  const name = `${sanitiseSubject(subject)} ${period}.${extension}`;
+  const name = `${sanitizeSubject(subject)} ${period}.${extension}`;
   return { name, path: `${EXPORT_DIRECTORY}/${name}`, mimeType: MIME_TYPES[extension] };
 }
 

@@ -6,13 +6,13 @@ import { AXIS_SECTION_COUNT, getAxisMaximum, getWeekLabels } from '@/domain/tren
 import { buildMarkup, type Content, type Markup } from './markup';
 
 /** In the units of the trend chart's view box. */
-const TREND = { width: 244, height: 112, left: 32, right: 226, top: 6, bottom: 94 };
+const TREND_LAYOUT = { width: 244, height: 112, left: 32, right: 226, top: 6, bottom: 94 };
 const MAX_WEEK_LABEL_COUNT = 5;
 /** With more weeks than this, the markers would touch. */
 const MAX_MARKER_COUNT = 26;
 
 /** In percent of a bar chart's width. The margin leaves room for the gap and the outline. */
-const BAR = { start: 0.5, gap: 1.5, maxLength: 96, minLength: 1.5 };
+const BAR_LAYOUT = { start: 0.5, gap: 1.5, maxLength: 96, minLength: 1.5 };
 
 function roundCoordinate(value: number): number {
   return Math.round(value * 10) / 10;
@@ -21,15 +21,17 @@ function roundCoordinate(value: number): number {
 /** Draws a solid positive bar and then an outlined negative one, on a scale of `maxCount`. */
 export function renderBars(counts: Partial<PolarityCounts>, maxCount: number): Markup {
   const bars = [];
-  let start = BAR.start;
+  let start = BAR_LAYOUT.start;
   for (const polarity of POLARITIES) {
     const count = counts[polarity];
     if (!count) continue;
-    const length = roundCoordinate(Math.max(BAR.minLength, (BAR.maxLength * count) / maxCount));
+    const length = roundCoordinate(
+      Math.max(BAR_LAYOUT.minLength, (BAR_LAYOUT.maxLength * count) / maxCount),
+    );
     bars.push(
       buildMarkup`<rect class="mark ${polarity}" x="${start}%" y="1" width="${length}%" height="8" rx="2"/>`,
     );
-    start = roundCoordinate(start + length + BAR.gap);
+    start = roundCoordinate(start + length + BAR_LAYOUT.gap);
   }
   return buildMarkup`<svg class="bars" aria-hidden="true">${bars}</svg>`;
 }
@@ -45,7 +47,7 @@ export function renderTrendLegend(): Content {
 }
 
 export function renderTrendChart(weeks: WeekCounts[]): Markup {
-  const { width, height, left, right, top, bottom } = TREND;
+  const { width, height, left, right, top, bottom } = TREND_LAYOUT;
   const maximum = getAxisMaximum(weeks);
   const getX = (index: number): number =>
     roundCoordinate(left + (right - left) * (weeks.length > 1 ? index / (weeks.length - 1) : 0.5));

@@ -6,9 +6,9 @@ export interface Markup {
 /** `false` and `null` render nothing. */
 export type Content = Markup | string | number | false | null | Content[];
 
-function serialiseContent(content: Content): string {
+function serializeContent(content: Content): string {
   if (content === false || content === null) return '';
-  if (Array.isArray(content)) return content.map(serialiseContent).join('');
+  if (Array.isArray(content)) return content.map(serializeContent).join('');
   if (typeof content === 'object') return content.source;
   return String(content).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
@@ -17,7 +17,7 @@ function serialiseContent(content: Content): string {
 export function buildMarkup(literals: TemplateStringsArray, ...values: Content[]): Markup {
   return {
     source: literals.reduce(
-      (source, literal, index) => source + serialiseContent(values[index - 1] ?? null) + literal,
+      (source, literal, index) => source + serializeContent(values[index - 1] ?? null) + literal,
     ),
   };
 }
