@@ -29,10 +29,11 @@ function findDistinctFirstRow(
   { bodyRows, headerRow }: TableStructure,
   predicate: (row: Row, index: number) => boolean,
 ): Row[] {
-  const [firstRow, ...laterRows] = bodyRows.filter((row) => row.length > 0);
-  if (headerRow || !firstRow || laterRows.length < MIN_PATTERN_ROW_COUNT) return [];
-  const matches = bodyRows.filter((row, index) => row.length > 0 && predicate(row, index));
-  return matches.length === 1 && matches[0] === firstRow && isUnmarked(firstRow) ? matches : [];
+  const [first, ...others] = [...bodyRows.entries()].filter(([, row]) => row.length > 0);
+  if (headerRow || !first || others.length < MIN_PATTERN_ROW_COUNT) return [];
+  const [firstIndex, firstRow] = first;
+  if (!isUnmarked(firstRow) || !predicate(firstRow, firstIndex)) return [];
+  return others.some(([index, row]) => predicate(row, index)) ? [] : [firstRow];
 }
 
 /** "Kingfishers" above a numbered list, or "Oak 7B" above names without a digit. */
