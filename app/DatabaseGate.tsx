@@ -7,7 +7,6 @@ import type { Database } from '@/database/connection';
 import { openDatabase } from '@/database/openDatabase';
 
 import { RecoveryNavigator } from './backup/RecoveryNavigator';
-import { ErrorBoundary } from './ErrorBoundary';
 import { Session } from './Session';
 
 type OpenResult = { database: Database; backupManager: BackupManager } | { error: unknown };
@@ -48,19 +47,18 @@ export function DatabaseGate(): ReactNode {
   }
 
   return (
-    <ErrorBoundary key={restoreCount}>
-      <Session
-        {...result}
-        followsRestore={restoreCount > 0}
-        onRestored={restartSession}
-        onCorruption={(error) => {
-          const showFailure = (): void => {
-            setRestoreCount(0);
-            setResult({ error });
-          };
-          result.database.close().then(showFailure, showFailure);
-        }}
-      />
-    </ErrorBoundary>
+    <Session
+      key={restoreCount}
+      {...result}
+      followsRestore={restoreCount > 0}
+      onRestored={restartSession}
+      onCorruption={(error) => {
+        const showFailure = (): void => {
+          setRestoreCount(0);
+          setResult({ error });
+        };
+        result.database.close().then(showFailure, showFailure);
+      }}
+    />
   );
 }

@@ -12,6 +12,7 @@ import { createQueryClient } from '@/queries/queryClient';
 
 import { BackupScheduler } from './backup/BackupScheduler';
 import { EntitlementRefresher } from './billing/EntitlementRefresher';
+import { ErrorBoundary } from './ErrorBoundary';
 import { Navigator } from './Navigator';
 import { ExportCleanup } from './reports/ExportCleanup';
 import { ToastProvider } from './ToastProvider';
@@ -65,7 +66,9 @@ export function Session({
         <RestoreTargetContext value={restoreTarget}>
           <QueryClientProvider client={queryClient}>
             <ToastProvider>
-              <Navigator />
+              <ErrorBoundary>
+                <Navigator />
+              </ErrorBoundary>
               <EntitlementRefresher />
               <BackupScheduler />
               <ExportCleanup />

@@ -21,8 +21,8 @@ function getTimeOnDay(dayOffset: number) {
   return addHours(START, dayOffset * 24);
 }
 
-/** Creates a phone that has cached the answer of a store in `state`. */
-async function createPhone(state) {
+/** Creates a device that has cached the answer of a store in `state`. */
+async function createDevice(state) {
   jest.useFakeTimers({ now: START });
   const { database } = await createTestSchool();
   const clock = { getNow: () => new Date() };
@@ -38,7 +38,7 @@ async function createPhone(state) {
   };
 }
 
-test('a phone that never reached the store is not Plus', async () => {
+test('a device that never reached the store is not Plus', async () => {
   const { database } = await createTestSchool();
 
   expect(await checkIsPlus(database, START)).toBe(false);
@@ -50,57 +50,57 @@ test.each([
   ['lapsed', false],
   ['refused', false],
 ])('a refresh from a %s store sets Plus to %s', async (state, expected) => {
-  const phone = await createPhone(state);
+  const device = await createDevice(state);
 
-  expect(await phone.checkIsPlus()).toBe(expected);
+  expect(await device.checkIsPlus()).toBe(expected);
 });
 
 test('a lapse replaces the cache at once', async () => {
-  const phone = await createPhone('purchased');
-  phone.billing.setState('lapsed');
+  const device = await createDevice('purchased');
+  device.billing.setState('lapsed');
 
-  await refreshEntitlement(phone);
+  await refreshEntitlement(device);
 
-  expect(await phone.checkIsPlus()).toBe(false);
+  expect(await device.checkIsPlus()).toBe(false);
 });
 
 test.each([
   [-1, true],
   [0, false],
 ])('at 30 days and %i ms after the check, Plus is %s', async (offsetMs, expected) => {
-  const { database } = await createPhone('purchased');
+  const { database } = await createDevice('purchased');
 
   expect(await checkIsPlus(database, addMilliseconds(getTimeOnDay(30), offsetMs))).toBe(expected);
 });
 
 test('the cache holds past expiresAt', async () => {
-  const phone = await createPhone('free');
-  await purchasePlan(phone, 'monthly');
-  await phone.openOnDay(25);
-  await refreshEntitlement(phone);
+  const device = await createDevice('free');
+  await purchasePlan(device, 'monthly');
+  await device.openOnDay(25);
+  await refreshEntitlement(device);
 
-  await phone.openOnDay(45);
+  await device.openOnDay(45);
 
-  expect(await phone.checkIsPlus()).toBe(true);
+  expect(await device.checkIsPlus()).toBe(true);
 });
 
 test('a failed check does not move checkedAt', async () => {
-  const phone = await createPhone('purchased');
-  phone.billing.setState('unreachable');
-  await phone.openOnDay(10);
+  const device = await createDevice('purchased');
+  device.billing.setState('unreachable');
+  await device.openOnDay(10);
 
-  await expect(refreshEntitlement(phone)).rejects.toThrow('Network request failed');
+  await expect(refreshEntitlement(device)).rejects.toThrow('Network request failed');
 
-  expect((await getCachedEntitlement(phone.database)).checkedAt).toBe(START.toISOString());
+  expect((await getCachedEntitlement(device.database)).checkedAt).toBe(START.toISOString());
 });
 
 test('an answer unlocks a cache that was too old', async () => {
-  const phone = await createPhone('purchased');
-  await phone.openOnDay(40);
+  const device = await createDevice('purchased');
+  await device.openOnDay(40);
 
-  await refreshEntitlement(phone);
+  await refreshEntitlement(device);
 
-  expect(await phone.checkIsPlus()).toBe(true);
+  expect(await device.checkIsPlus()).toBe(true);
 });
 
 test.each([
@@ -110,11 +110,11 @@ test.each([
   { days: [20, 19.99, 29], expected: true },
   { days: [20, 19.99, 29.995], expected: false },
 ])('after clock readings on days $days, Plus is $expected', async ({ days, expected }) => {
-  const phone = await createPhone('purchased');
+  const device = await createDevice('purchased');
 
-  for (const dayOffset of days) await phone.openOnDay(dayOffset);
+  for (const dayOffset of days) await device.openOnDay(dayOffset);
 
-  expect(await phone.checkIsPlus()).toBe(expected);
+  expect(await device.checkIsPlus()).toBe(expected);
 });
 
 describe.each([
@@ -122,67 +122,67 @@ describe.each([
   ['restore', restorePurchases],
 ])('a slow %s', (_name, readStore) => {
   test.each([
-    ['purchase', (phone) => purchasePlan(phone, 'annual')],
-    ['licence', (phone) => redeemLicence(phone, FAKE_LICENCE_CODES[0])],
+    ['purchase', (device) => purchasePlan(device, 'annual')],
+    ['licence', (device) => redeemLicence(device, FAKE_LICENCE_CODES[0])],
   ])('does not overwrite a later %s', async (_grantName, grantPlus) => {
-    const phone = await createPhone('free');
-    phone.billing.setState('slow');
-    const slowRead = readStore(phone);
-    phone.billing.setState('free');
+    const device = await createDevice('free');
+    device.billing.setState('slow');
+    const slowRead = readStore(device);
+    device.billing.setState('free');
 
-    await grantPlus(phone);
+    await grantPlus(device);
     await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS);
     await slowRead;
 
-    expect(await phone.checkIsPlus()).toBe(true);
+    expect(await device.checkIsPlus()).toBe(true);
   });
 });
 
 test('a slow refresh does not overwrite a later refresh', async () => {
-  const phone = await createPhone('purchased');
-  phone.billing.setState('slow');
-  const slowRefresh = refreshEntitlement(phone);
-  phone.billing.setState('lapsed');
+  const device = await createDevice('purchased');
+  device.billing.setState('slow');
+  const slowRefresh = refreshEntitlement(device);
+  device.billing.setState('lapsed');
 
-  await refreshEntitlement(phone);
+  await refreshEntitlement(device);
   await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS);
   await slowRefresh;
 
-  expect(await phone.checkIsPlus()).toBe(false);
+  expect(await device.checkIsPlus()).toBe(false);
 });
 
 test('a refresh during a purchase does not discard the purchase', async () => {
-  const phone = await createPhone('free');
-  phone.billing.setState('slow');
-  const purchase = purchasePlan(phone, 'annual');
+  const device = await createDevice('free');
+  device.billing.setState('slow');
+  const purchase = purchasePlan(device, 'annual');
 
-  await refreshEntitlement({ ...phone, billing: createFakeBilling('free') });
+  await refreshEntitlement({ ...device, billing: createFakeBilling('free') });
   await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS);
   await purchase;
 
-  expect(await phone.checkIsPlus()).toBe(true);
+  expect(await device.checkIsPlus()).toBe(true);
 });
 
 test('a refused purchase leaves the cache unchanged', async () => {
-  const phone = await createPhone('lapsed');
-  const expectedCache = await getCachedEntitlement(phone.database);
-  phone.billing.setState('refused');
+  const device = await createDevice('lapsed');
+  const expectedCache = await getCachedEntitlement(device.database);
+  device.billing.setState('refused');
   jest.setSystemTime(getTimeOnDay(1));
 
-  expect(await purchasePlan(phone, 'annual')).toBe(false);
-  expect(await getCachedEntitlement(phone.database)).toEqual(expectedCache);
+  expect(await purchasePlan(device, 'annual')).toBe(false);
+  expect(await getCachedEntitlement(device.database)).toEqual(expectedCache);
 });
 
 test('a purchase that cannot be cached rejects with EntitlementSaveError', async () => {
-  const phone = await createPhone('free');
-  await phone.database.executeScript('PRAGMA query_only = ON');
+  const device = await createDevice('free');
+  await device.database.executeScript('PRAGMA query_only = ON');
 
-  await expect(purchasePlan(phone, 'annual')).rejects.toBeInstanceOf(EntitlementSaveError);
+  await expect(purchasePlan(device, 'annual')).rejects.toBeInstanceOf(EntitlementSaveError);
 });
 
 test('the production Billing rejects a purchase and the licence codes of the fake', async () => {
-  const phone = { ...(await createPhone('free')), billing: unavailableBilling };
+  const device = { ...(await createDevice('free')), billing: unavailableBilling };
 
-  await expect(purchasePlan(phone, 'annual')).rejects.toThrow('unavailable');
-  await expect(redeemLicence(phone, FAKE_LICENCE_CODES[0])).rejects.toThrow('unavailable');
+  await expect(purchasePlan(device, 'annual')).rejects.toThrow('unavailable');
+  await expect(redeemLicence(device, FAKE_LICENCE_CODES[0])).rejects.toThrow('unavailable');
 });

@@ -8,7 +8,7 @@ import {
   type CategoryWithBehaviours,
 } from '@/domain/behaviour';
 import { POLARITIES, POLARITY_LABELS, type Polarity } from '@/domain/polarity';
-import { radius, spacing } from '@/theme/metrics';
+import { LARGE_FONT_SCALE, radius, spacing } from '@/theme/metrics';
 
 import { POLARITY_ICONS } from './polarityIcons';
 import { Icon } from './ui/Icon';
@@ -17,8 +17,6 @@ import { SegmentedControl } from './ui/SegmentedControl';
 import { TONES } from './ui/tones';
 import { Touchable } from './ui/Touchable';
 import { Typography } from './ui/Typography';
-
-const SINGLE_COLUMN_FONT_SCALE = 1.3;
 
 interface PolarityToggleProps {
   value: Polarity | null;
@@ -54,7 +52,7 @@ function BehaviourButton({ behaviour, isSelected, onPress }: BehaviourButtonProp
   const { content, container } = TONES[behaviour.polarity];
   const color = isSelected ? 'onPrimary' : content;
   return (
-    <View style={[styles.cell, fontScale > SINGLE_COLUMN_FONT_SCALE && styles.fullWidthCell]}>
+    <View style={[styles.cell, fontScale > LARGE_FONT_SCALE && styles.fullWidthCell]}>
       <Touchable
         label={`${behaviour.name}, ${behaviour.polarity}`}
         role={isSelected === undefined ? 'button' : 'radio'}

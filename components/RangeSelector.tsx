@@ -37,7 +37,7 @@ export function RangeSelector({ selection }: { selection: RangeSelection }): Rea
   ];
   const openTermDates = (): void => navigation.navigate('TermDates');
   const dates = (
-    <Typography aria-live="polite" variant="secondaryStrong" color="textSecondary">
+    <Typography accessibilityLiveRegion="polite" variant="secondaryStrong" color="textSecondary">
       {formatDateRange(range)}
     </Typography>
   );

@@ -9,20 +9,27 @@ export interface SqlFault {
 
 export interface FaultyDatabaseFile extends DatabaseFile {
   setFault(fault: SqlFault | null): void;
+  /** True while no statement is running. A hung statement does not count. */
+  isIdle(): boolean;
 }
 
 /** Wraps `file` so that a developer or a test can see the loading and error states. */
 export function withSqlFaults(file: DatabaseFile): FaultyDatabaseFile {
   let fault: SqlFault | null = null;
+  let runningCount = 0;
 
   async function runStatement<Result>(sql: string, run: () => Promise<Result>): Promise<Result> {
-    if (!fault || !sql.includes(fault.sqlFragment)) return run();
+    if (!fault || !sql.includes(fault.sqlFragment)) {
+      runningCount++;
+      return run().finally(() => runningCount--);
+    }
     if (fault.effect === 'hang') return new Promise(() => undefined);
     throw new Error(`Injected failure for "${fault.sqlFragment}"`);
   }
 
   return {
     ...file,
+    isIdle: () => runningCount === 0,
     setFault(newFault) {
       fault = newFault;
     },

@@ -75,7 +75,7 @@ export function createLibraryNameSchema(
   return z.object({
     name: createRequiredNameSchema('Enter a name.').refine(
       (name) => !otherRows.some((row) => hasSameName(row.name, name)),
-      'That name is already in your library.',
+      'That name is already in your library, or in Archived.',
     ),
   });
 }

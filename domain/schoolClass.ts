@@ -14,7 +14,10 @@ export interface SchoolClass {
 export const classInputSchema = z.object({
   name: createRequiredNameSchema('Enter a class name.'),
   grade: optionalNameSchema,
-  schoolYear: createRequiredNameSchema('Enter a school year.'),
+  // A typed "2026-27" becomes the prefilled "2026–27", so that both are one year on Home.
+  schoolYear: createRequiredNameSchema('Enter a school year.').transform((year) =>
+    year.replace(/^(\d{4}) ?- ?(\d+)$/, '$1–$2'),
+  ),
 });
 
 export type ClassInput = z.output<typeof classInputSchema>;

@@ -1,12 +1,5 @@
 import { useServices } from '@/contexts/services';
-import {
-  createLogs,
-  deleteLogs,
-  editLogs,
-  updateLogs,
-  type LogChanges,
-  type LogInput,
-} from '@/database/logs';
+import { createLogs, deleteLogs, editLogs, type LogInput } from '@/database/logs';
 import type { BehaviourLog } from '@/domain/behaviourLog';
 import type { LogEdit } from '@/domain/logEdit';
 
@@ -16,13 +9,6 @@ export function useCreateLogs(): Mutation<LogInput, BehaviourLog[]> {
   const services = useServices();
   return useDatabaseMutation(['logs'], (transaction, input) =>
     createLogs(transaction, services, input),
-  );
-}
-
-export function useUpdateLogs(): Mutation<{ logIds: string[]; changes: LogChanges }> {
-  const services = useServices();
-  return useDatabaseMutation(['logs'], (transaction, { logIds, changes }) =>
-    updateLogs(transaction, services, logIds, changes),
   );
 }
 

@@ -6,3 +6,6 @@ export const MIN_TOUCH_SIZE = 44;
 
 /** Forms and lists stop growing at this width on a tablet. */
 export const MAX_CONTENT_WIDTH = 680;
+
+/** Above this font scale, columns of text stack. */
+export const LARGE_FONT_SCALE = 1.3;

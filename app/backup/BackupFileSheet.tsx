@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
+import { DeleteRow } from '@/components/DeleteRow';
 import { useAsyncAction } from '@/components/hooks/useAsyncAction';
+import { useCloseScreen } from '@/components/hooks/useCloseScreen';
 import { QueryView } from '@/components/QueryView';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -21,6 +23,7 @@ import { ExternalCopyButtons } from './ExternalCopyButtons';
 
 export function BackupFileSheet({ navigation, route }: ScreenProps<'BackupFile'>): ReactNode {
   const { fileName, isNew } = route.params;
+  const closeScreen = useCloseScreen();
   const today = useToday();
   const showDialog = useShowDialog();
   const showToast = useShowToast();
@@ -29,7 +32,7 @@ export function BackupFileSheet({ navigation, route }: ScreenProps<'BackupFile'>
   const match = backups && (backups.find((backup) => backup.fileName === fileName) ?? null);
 
   function closeWithToast(title: string): void {
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
     showToast({ title });
   }
 
@@ -59,6 +62,8 @@ export function BackupFileSheet({ navigation, route }: ScreenProps<'BackupFile'>
           <>
             <Typography variant="secondary" color="textSecondary" style={styles.explanation}>
               {EXTERNAL_COPY_REASON} The file holds students’ names and notes, so keep it private.
+              {Platform.OS === 'android' &&
+                ' Save it in Documents or a new folder: Android doesn’t allow Downloads itself.'}
             </Typography>
             <ExternalCopyButtons backup={backup} onCopied={() => closeWithToast('Copy saved')} />
             {deleteAction.hasFailed && (
@@ -71,13 +76,7 @@ export function BackupFileSheet({ navigation, route }: ScreenProps<'BackupFile'>
                   title="Restore this backup"
                   onPress={() => navigation.replace('Restore', { fileName })}
                 />
-                <ListRow
-                  icon="trash-outline"
-                  tone="negative"
-                  title="Delete this backup"
-                  hasChevron={false}
-                  onPress={() => deleteAction.run(backup)}
-                />
+                <DeleteRow title="Delete this backup" onPress={() => deleteAction.run(backup)} />
               </View>
             )}
           </>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { createStyles } from '@/components/ui/createStyles';
@@ -7,7 +7,7 @@ import { Typography } from '@/components/ui/Typography';
 import { useToday } from '@/contexts/today';
 import { countDocumentRecords, type BackupDocument, type RecordCounts } from '@/domain/backupFile';
 import { formatNumber } from '@/domain/text';
-import { spacing } from '@/theme/metrics';
+import { LARGE_FONT_SCALE, spacing } from '@/theme/metrics';
 
 import { formatBackupTime } from './backupText';
 
@@ -26,6 +26,8 @@ export interface RecordComparisonProps {
 export function RecordComparison({ document, currentCounts }: RecordComparisonProps): ReactNode {
   const styles = useStyles();
   const today = useToday();
+  const hasLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  const labelStyle = hasLargeText ? styles.fullWidthLabel : styles.label;
   const backupCounts = countDocumentRecords(document);
   return (
     <Card>
@@ -38,7 +40,7 @@ export function RecordComparison({ document, currentCounts }: RecordComparisonPr
         </Typography>
       </View>
       <View aria-hidden style={styles.row}>
-        <View style={styles.label} />
+        <View style={labelStyle} />
         {['This phone', 'Backup'].map((title) => (
           <Typography
             key={title}
@@ -61,7 +63,7 @@ export function RecordComparison({ document, currentCounts }: RecordComparisonPr
             aria-label={`${label}: ${currentText} on this phone, ${backupText} in the backup`}
             style={[styles.row, styles.separated]}
           >
-            <Typography style={styles.label}>{label}</Typography>
+            <Typography style={labelStyle}>{label}</Typography>
             <Typography color="textSecondary" isNumeric style={styles.value}>
               {currentText}
             </Typography>
@@ -76,8 +78,9 @@ export function RecordComparison({ document, currentCounts }: RecordComparisonPr
 }
 
 const useStyles = createStyles((palette) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   separated: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: palette.surfaceVariant },
   label: { flex: 1 },
+  fullWidthLabel: { width: '100%' },
   value: { flex: 1, textAlign: 'right' },
 }));

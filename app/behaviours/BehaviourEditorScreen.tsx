@@ -1,20 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { PolarityToggle } from '@/components/BehaviourPicker';
+import { DeleteRow } from '@/components/DeleteRow';
 import { useAsyncAction } from '@/components/hooks/useAsyncAction';
 import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { useForm } from '@/components/hooks/useForm';
 import { useShowSaveError } from '@/components/hooks/useShowSaveError';
 import { SaveFooter } from '@/components/SaveFooter';
-import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { RadioRow } from '@/components/ui/SelectionRows';
 import { TextField } from '@/components/ui/TextField';
 import {
   createLibraryNameSchema,
-  listActiveBehaviours,
   type BehaviourType,
   type CategoryWithBehaviours,
 } from '@/domain/behaviour';
@@ -55,13 +53,7 @@ function DeleteBehaviourRow({ library, behaviour, onDeleted }: DeleteBehaviourRo
 
   return (
     <RowGroup>
-      <ListRow
-        icon="trash-outline"
-        tone="negative"
-        title="Delete behaviour"
-        hasChevron={false}
-        onPress={deleteAction.run}
-      />
+      <DeleteRow title="Delete behaviour" onPress={deleteAction.run} />
     </RowGroup>
   );
 }
@@ -79,23 +71,17 @@ function BehaviourForm({
   initialCategoryId,
   behaviourId,
 }: BehaviourFormProps): ReactNode {
-  const navigation = useNavigation();
   const createBehaviour = useCreateBehaviour();
   const updateBehaviour = useUpdateBehaviour();
-  const activeBehaviours = listActiveBehaviours(library);
+  const behaviours = library.flatMap((category) => category.behaviours);
   // Held in state, so that the form keeps its content while it closes after a deletion.
-  const [behaviour] = useState(() => activeBehaviours.find(({ id }) => id === behaviourId));
+  const [behaviour] = useState(() => behaviours.find(({ id }) => id === behaviourId));
   const [polarity, setPolarity] = useState<Polarity>('positive');
   const [categoryId, setCategoryId] = useState(initialCategoryId);
-  const form = useForm(createLibraryNameSchema(activeBehaviours, behaviour?.name), {
+  const form = useForm(createLibraryNameSchema(behaviours, behaviour?.name), {
     name: behaviour?.name ?? '',
   });
-  const disableDiscardGuard = useDiscardGuard(form.isDirty || categoryId !== initialCategoryId);
-
-  function closeForm(): void {
-    disableDiscardGuard();
-    navigation.goBack();
-  }
+  const closeForm = useDiscardGuard(form.isDirty || categoryId !== initialCategoryId);
 
   const saveAction = useAsyncAction(async () => {
     const input = form.validate();

@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { DeleteRow } from '@/components/DeleteRow';
 import { useAsyncAction } from '@/components/hooks/useAsyncAction';
 import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { useForm } from '@/components/hooks/useForm';
 import { useShowSaveError } from '@/components/hooks/useShowSaveError';
 import { SaveFooter } from '@/components/SaveFooter';
-import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
@@ -25,16 +24,14 @@ interface CategoryFormProps {
 }
 
 function CategoryForm({ title, library, category }: CategoryFormProps): ReactNode {
-  const navigation = useNavigation();
   const confirmRemoval = useConfirmRemoval(library);
   const createCategory = useCreateCategory();
   const renameCategory = useRenameCategory();
   const archiveCategory = useSetCategoryArchived(true);
-  const activeCategories = library.filter(({ archived }) => !archived);
-  const form = useForm(createLibraryNameSchema(activeCategories, category?.name), {
+  const form = useForm(createLibraryNameSchema(library, category?.name), {
     name: category?.name ?? '',
   });
-  const disableDiscardGuard = useDiscardGuard(form.isDirty);
+  const closeForm = useDiscardGuard(form.isDirty);
 
   const saveAction = useAsyncAction(async () => {
     const input = form.validate();
@@ -42,8 +39,7 @@ function CategoryForm({ title, library, category }: CategoryFormProps): ReactNod
     if (!category) await createCategory.mutateAsync(input.name);
     else if (input.name !== category.name)
       await renameCategory.mutateAsync({ ...input, id: category.id });
-    disableDiscardGuard();
-    navigation.goBack();
+    closeForm();
   });
 
   const deleteAction = useAsyncAction(async (target: CategoryWithBehaviours) => {
@@ -51,8 +47,7 @@ function CategoryForm({ title, library, category }: CategoryFormProps): ReactNod
     const consequence = `This archives the category and ${formatCount(behaviours.length, 'behaviour')}. No log is lost, and you can bring them back.`;
     if (!(await confirmRemoval({ name: target.name, behaviours, consequence }))) return;
     await archiveCategory.mutateAsync(target);
-    disableDiscardGuard();
-    navigation.goBack();
+    closeForm();
   }, useShowSaveError());
 
   return (
@@ -60,13 +55,7 @@ function CategoryForm({ title, library, category }: CategoryFormProps): ReactNod
       <TextField label="Name" autoFocus={!category} {...form.bindField('name')} />
       {category && (
         <RowGroup>
-          <ListRow
-            icon="trash-outline"
-            tone="negative"
-            title="Delete category"
-            hasChevron={false}
-            onPress={() => deleteAction.run(category)}
-          />
+          <DeleteRow title="Delete category" onPress={() => deleteAction.run(category)} />
         </RowGroup>
       )}
     </Screen>

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { useAsyncAction } from '@/components/hooks/useAsyncAction';
+import { useCloseScreen } from '@/components/hooks/useCloseScreen';
 import { SaveFooter } from '@/components/SaveFooter';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -13,7 +14,6 @@ import { DEFAULT_TEMPLATE, TEMPLATES } from '@/domain/templates';
 import { formatCount } from '@/domain/text';
 import { useApplyTemplate } from '@/queries/behaviours';
 
-import type { ScreenProps } from '../navigation';
 import { BehaviourRow } from './BehaviourRow';
 import { EditableLibrary } from './EditableLibrary';
 
@@ -54,14 +54,15 @@ function PlanPreview({ newCategories, additions, renames }: TemplatePlan): React
   );
 }
 
-export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>): ReactNode {
+export function TemplatesScreen(): ReactNode {
+  const closeScreen = useCloseScreen();
   const showToast = useShowToast();
   const applyTemplate = useApplyTemplate();
   const [template, setTemplate] = useState(DEFAULT_TEMPLATE);
 
   const applyAction = useAsyncAction(async () => {
     await applyTemplate.mutateAsync(template);
-    navigation.goBack();
+    closeScreen();
     showToast({ title: `${template.name} template applied` });
   });
 

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { redeemLicence } from '@/billing/entitlement';
@@ -23,17 +24,15 @@ export function RedeemLicenceScreen({ navigation }: ScreenProps<'RedeemLicence'>
   const status = usePlusStatus().data;
   const redeem = useBillingMutation(redeemLicence);
   const form = useForm(licenceSchema, { code: '' });
-  const disableDiscardGuard = useDiscardGuard(form.isDirty);
+  const closeForm = useDiscardGuard(form.isDirty);
   const codeField = form.bindField('code');
 
   const redeemAction = useAsyncAction(async () => {
     const input = form.validate();
     if (!input || !(await redeem.mutateAsync(input.code))) return;
-    disableDiscardGuard();
     showToast({ title: 'School licence redeemed', detail: 'Plus is unlocked.' });
-    if (!navigation.isFocused()) return;
     const isAbovePaywall = navigation.getState().routes.at(-2)?.name === 'Paywall';
-    navigation.pop(isAbovePaywall ? 2 : 1);
+    closeForm(StackActions.pop(isAbovePaywall ? 2 : 1));
   });
 
   function changeCode(code: string): void {

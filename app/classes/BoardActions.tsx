@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles } from '@/components/ui/createStyles';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -16,7 +16,9 @@ const ACTIONS = [
   { route: 'ReportBuilder', label: 'Report', icon: 'document-text-outline' },
 ] as const satisfies { route: string; label: string; icon: IconName }[];
 
-/** Scrolls sideways when a narrow screen or large text leaves no room for all five actions. */
+/** Below this width, five actions fit in one row only with each word on its own line. */
+const SINGLE_LINE_MIN_WIDTH = 388;
+
 export function BoardActions({
   classId,
   hasStudents,
@@ -26,13 +28,9 @@ export function BoardActions({
 }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isNarrow = useWindowDimensions().width < SINGLE_LINE_MIN_WIDTH;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.content}
-    >
+    <View style={styles.bar}>
       {ACTIONS.map(({ route, label, icon }) => {
         const isPrimary = route === 'WholeClassLog';
         return (
@@ -47,29 +45,37 @@ export function BoardActions({
             <Typography
               variant="captionStrong"
               color={isPrimary ? 'onPrimary' : 'text'}
+              isCentered
+              maxFontSizeMultiplier={1.4}
               style={styles.label}
             >
-              {label}
+              {isNarrow ? label.replace(' ', '\n') : label}
             </Typography>
           </Touchable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createStyles((palette) => ({
-  bar: { flexGrow: 0, flexShrink: 0, marginBottom: spacing.xs },
-  content: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.gutter },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+  },
   action: {
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 5,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radius.control,
     backgroundColor: palette.surface,
   },
   primaryAction: { backgroundColor: palette.primary },
-  label: { fontSize: 11, letterSpacing: -0.1 },
+  label: { fontSize: 11, lineHeight: 14, letterSpacing: -0.1 },
 }));

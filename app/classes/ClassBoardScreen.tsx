@@ -89,7 +89,7 @@ export function ClassBoardScreen({ navigation, route }: ScreenProps<'ClassBoard'
             emptyState={
               <StateMessage
                 icon="people-outline"
-                title="No students yet"
+                title={formerStudents.length > 0 ? 'Everyone has left' : 'No students yet'}
                 message="Paste your class list, pick a file or copy another class."
               >
                 <Button

@@ -1,6 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { DeleteRow } from '@/components/DeleteRow';
 import { useAsyncAction } from '@/components/hooks/useAsyncAction';
 import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { useForm, type Form } from '@/components/hooks/useForm';
@@ -57,17 +58,15 @@ function ClassFields({ form, autoFocus }: { form: ClassForm; autoFocus?: boolean
 }
 
 function NewClassForm({ schoolYear }: { schoolYear: string }): ReactNode {
-  const navigation = useNavigation();
   const createClass = useCreateClass();
   const form = useForm(classInputSchema, { name: '', grade: '', schoolYear });
-  const disableDiscardGuard = useDiscardGuard(form.isDirty);
+  const closeForm = useDiscardGuard(form.isDirty);
 
   const saveAction = useAsyncAction(async () => {
     const input = form.validate();
     if (!input) return;
     await createClass.mutateAsync(input);
-    disableDiscardGuard();
-    navigation.goBack();
+    closeForm();
   });
 
   return (
@@ -95,18 +94,16 @@ interface EditClassFormProps {
 
 function EditClassForm({ schoolClass, contents }: EditClassFormProps): ReactNode {
   const { id, name, grade, schoolYear, archived } = schoolClass;
-  const navigation = useNavigation();
   const showDialog = useShowDialog();
   const showToast = useShowToast();
   const showSaveError = useShowSaveError();
   const updateClass = useUpdateClass(id);
   const deleteClass = useDeleteClass();
   const form = useForm(classInputSchema, { name, grade: grade ?? '', schoolYear });
-  const disableDiscardGuard = useDiscardGuard(form.isDirty);
+  const closeForm = useDiscardGuard(form.isDirty);
 
   function returnHome(toastTitle: string): void {
-    disableDiscardGuard();
-    navigation.navigate('Home', undefined, { pop: true });
+    closeForm(StackActions.popToTop());
     showToast({ title: toastTitle });
   }
 
@@ -114,8 +111,7 @@ function EditClassForm({ schoolClass, contents }: EditClassFormProps): ReactNode
     const input = form.validate();
     if (!input) return;
     await updateClass.mutateAsync(input);
-    disableDiscardGuard();
-    navigation.goBack();
+    closeForm();
   });
 
   const archiveAction = useAsyncAction(async () => {
@@ -147,13 +143,7 @@ function EditClassForm({ schoolClass, contents }: EditClassFormProps): ReactNode
           hasChevron={false}
           onPress={archiveAction.run}
         />
-        <ListRow
-          icon="trash-outline"
-          tone="negative"
-          title="Delete class"
-          hasChevron={false}
-          onPress={deleteAction.run}
-        />
+        <DeleteRow title="Delete class" onPress={deleteAction.run} />
       </RowGroup>
     </Screen>
   );

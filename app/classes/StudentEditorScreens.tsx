@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { DeleteRow } from '@/components/DeleteRow';
 import { useAsyncAction } from '@/components/hooks/useAsyncAction';
 import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { useForm, type Form } from '@/components/hooks/useForm';
@@ -59,14 +60,13 @@ function NewStudentForm({ schoolClass }: { schoolClass: SchoolClass }): ReactNod
   const showToast = useShowToast();
   const createStudents = useCreateStudents(schoolClass.id);
   const form = useForm(studentInputSchema, { firstName: '', lastName: '', note: '' });
-  const disableDiscardGuard = useDiscardGuard(form.isDirty);
+  const closeForm = useDiscardGuard(form.isDirty);
 
   const saveAction = useAsyncAction(async () => {
     const input = form.validate();
     if (!input) return;
     await createStudents.mutateAsync([input]);
-    disableDiscardGuard();
-    navigation.goBack();
+    closeForm();
     showToast({ title: `${formatStudentName(input)} added` });
   });
 
@@ -104,7 +104,6 @@ function EditStudentForm({
   schoolClass,
   logCount,
 }: StudentInClass & { logCount: number }): ReactNode {
-  const navigation = useNavigation();
   const showDialog = useShowDialog();
   const showToast = useShowToast();
   const showSaveError = useShowSaveError();
@@ -115,19 +114,17 @@ function EditStudentForm({
     lastName: student.lastName ?? '',
     note: student.note ?? '',
   });
-  const disableDiscardGuard = useDiscardGuard(form.isDirty);
+  const closeForm = useDiscardGuard(form.isDirty);
 
   function returnToBoard(): void {
-    disableDiscardGuard();
-    navigation.dispatch(StackActions.popTo('ClassBoard', { classId: schoolClass.id }));
+    closeForm(StackActions.popTo('ClassBoard', { classId: schoolClass.id }));
   }
 
   const saveAction = useAsyncAction(async () => {
     const input = form.validate();
     if (!input) return;
     await updateStudent.mutateAsync(input);
-    disableDiscardGuard();
-    navigation.goBack();
+    closeForm();
   });
 
   const archiveAction = useAsyncAction(async () => {
@@ -179,13 +176,7 @@ function EditStudentForm({
           hasChevron={false}
           onPress={archiveAction.run}
         />
-        <ListRow
-          icon="trash-outline"
-          tone="negative"
-          title="Delete student"
-          hasChevron={false}
-          onPress={deleteAction.run}
-        />
+        <DeleteRow title="Delete student" onPress={deleteAction.run} />
       </RowGroup>
     </Screen>
   );

@@ -93,7 +93,7 @@ export function SwipeTile({
   const palette = usePalette();
   const offset = useSharedValue(0);
   const isPressed = useSharedValue(false);
-  const faceStyle = useAnimatedStyle(() => ({
+  const foregroundStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
     backgroundColor: isPressed.get() ? palette.surfaceVariant : palette.surface,
   }));
@@ -140,7 +140,7 @@ export function SwipeTile({
         {POLARITIES.map((polarity) => (
           <Underlay key={polarity} polarity={polarity} offset={offset} />
         ))}
-        <Animated.View style={[styles.face, faceStyle]}>{children}</Animated.View>
+        <Animated.View style={[styles.foreground, foregroundStyle]}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
@@ -148,7 +148,7 @@ export function SwipeTile({
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, overflow: 'hidden', borderRadius: radius.control },
-  face: { flexGrow: 1, borderRadius: radius.control },
+  foreground: { flexGrow: 1, borderRadius: radius.control },
   positive: { alignItems: 'flex-start', justifyContent: 'center' },
   negative: { alignItems: 'flex-end', justifyContent: 'center' },
   sign: { width: SWIPE_ARM_DISTANCE, alignItems: 'center' },

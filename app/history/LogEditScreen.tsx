@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
+import { DeleteRow } from '@/components/DeleteRow';
 import { useAsyncAction } from '@/components/hooks/useAsyncAction';
 import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { useShowSaveError } from '@/components/hooks/useShowSaveError';
@@ -8,7 +8,6 @@ import { NoteField } from '@/components/NoteField';
 import { OccurredAtFields } from '@/components/OccurredAtFields';
 import { QueryScreen } from '@/components/QueryView';
 import { SaveFooter } from '@/components/SaveFooter';
-import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -42,7 +41,6 @@ function LogEditForm({
   batchLogs,
   library,
 }: LogWithBatch & { library: CategoryWithBehaviours[] }): ReactNode {
-  const navigation = useNavigation();
   const { clock } = useServices();
   const showToast = useShowToast();
   const showSaveError = useShowSaveError();
@@ -56,7 +54,7 @@ function LogEditForm({
   });
   const { edit, noteError, timeError } = buildLogEdit(log, draft, clock.getNow());
   const hasChanges = Object.keys(edit).length > 0;
-  const disableDiscardGuard = useDiscardGuard(hasChanges || !!noteError);
+  const closeForm = useDiscardGuard(hasChanges || !!noteError);
   const name = formatStudentName(log);
 
   function updateDraft(changes: Partial<LogDraft>): void {
@@ -64,13 +62,12 @@ function LogEditForm({
   }
 
   function closeWithToast(title: string, logCount: number): void {
-    disableDiscardGuard();
-    navigation.goBack();
+    closeForm();
     showToast({ title, detail: logCount === 1 ? name : formatCount(logCount, 'student') });
   }
 
   const saveAction = useAsyncAction(async () => {
-    if (!hasChanges) return navigation.goBack();
+    if (!hasChanges) return closeForm();
     const logs = await selectLogsToEdit(edit);
     if (!logs) return;
     await editLogs.mutateAsync({ logIds: logs.map(({ id }) => id), edit });
@@ -118,13 +115,7 @@ function LogEditForm({
         onChange={(occurredAt) => updateDraft({ occurredAt })}
       />
       <RowGroup title="Manage" footnote={log.editedAt ? formatEditedAt(log.editedAt) : undefined}>
-        <ListRow
-          icon="trash-outline"
-          tone="negative"
-          title="Delete log"
-          hasChevron={false}
-          onPress={deleteAction.run}
-        />
+        <DeleteRow title="Delete log" onPress={deleteAction.run} />
       </RowGroup>
     </Screen>
   );

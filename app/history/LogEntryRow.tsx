@@ -40,7 +40,7 @@ function formatDetails({ logs }: LogEntry, scope: ListScope): string {
   return joinDetails([
     logs.length === 1 && scope !== 'student' && formatStudentName(log),
     scope === 'allClasses' && log.className,
-    log.batchId !== null && 'Whole class',
+    logs.length === 1 && log.batchId !== null && 'Group log',
   ]);
 }
 

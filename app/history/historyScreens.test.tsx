@@ -214,6 +214,20 @@ describe('Log Edit of a whole-class log', () => {
     expect(await app.listLogs()).toHaveLength(expectedCount);
   });
 
+  test('a note for all names the other students’ notes that it replaces', async () => {
+    await openRecentLogs(async (school, students) => {
+      const [log] = await school.addLog(students, 'On task', '2027-01-11T09:00:00');
+      await editLogs(school.database, school.source, [log.id], { note: 'Rang home' });
+    });
+    await press(/^On task · 2 of 3 students/);
+    await press('Ben Carter, On task');
+
+    await fill('Note', 'Fire drill');
+    await press('Save');
+
+    expect(screen.getByText(/replaces 1 other student’s own note/)).toBeOnTheScreen();
+  });
+
   test('a date for all is refused if it moves another student’s log into the future', async () => {
     const app = await openRecentLogs(async (school, students) => {
       const [log] = await school.addLog(students, 'On task', '2027-01-11T09:00:00');

@@ -16,17 +16,26 @@ export function useLogEditDialogs({ log, batchLogs }: LogWithBatch): LogEditDial
   const showDialog = useShowDialog();
   const { clock } = useServices();
   const name = formatStudentName(log);
-  const isShared = batchLogs.length > 1;
-  const allStudents = `all ${formatCount(batchLogs.length, 'student')}`;
+  const isBatch = batchLogs.length > 1;
+  const batchLabel = `all ${formatCount(batchLogs.length, 'student')}`;
 
   async function selectLogsToEdit(edit: LogEdit): Promise<BehaviourLog[] | null> {
-    if (!isShared) return [log];
+    if (!isBatch) return [log];
+    const ownNoteCount = batchLogs.filter(({ note }) => note !== null && note !== log.note).length;
+    const noteWarning =
+      edit.note !== undefined && ownNoteCount > 0
+        ? ` Changing it for everyone replaces ${formatCount(ownNoteCount, 'other student’s own note', 'other students’ own notes')}.`
+        : '';
     const logs = await showDialog<BehaviourLog[]>({
       title: 'Who is this change for?',
-      message: `This was a whole-class log. Change it only for ${name}, or for everyone in it?`,
+      message: `This was a whole-class log. Change it only for ${name}, or for everyone in it?${noteWarning}`,
       actions: [
         { label: 'Change for this student', value: [log] },
-        { label: `Change for ${allStudents}`, value: batchLogs },
+        {
+          label: `Change for ${batchLabel}`,
+          value: batchLogs,
+          variant: noteWarning ? 'destructive' : 'primary',
+        },
       ],
     });
     // A log that was moved on its own combines the new date with another time, or the reverse.
@@ -45,12 +54,12 @@ export function useLogEditDialogs({ log, batchLogs }: LogWithBatch): LogEditDial
   function selectLogsToDelete(): Promise<BehaviourLog[] | null> {
     const subject = `This removes “${log.behaviourName}” for ${name}`;
     return showDialog<BehaviourLog[]>({
-      title: isShared ? 'Delete this whole-class log?' : 'Delete this log?',
-      message: isShared ? `${subject}, or the whole log for everyone in it.` : `${subject}.`,
-      actions: isShared
+      title: isBatch ? 'Delete this whole-class log?' : 'Delete this log?',
+      message: isBatch ? `${subject}, or the whole log for everyone in it.` : `${subject}.`,
+      actions: isBatch
         ? [
             { label: 'Delete for this student', value: [log], variant: 'destructive' },
-            { label: `Delete for ${allStudents}`, value: batchLogs, variant: 'destructive' },
+            { label: `Delete for ${batchLabel}`, value: batchLogs, variant: 'destructive' },
           ]
         : [{ label: 'Delete', value: [log], variant: 'destructive' }],
     });

@@ -47,13 +47,14 @@ function ClassSummary({ schoolClass, selection }: ClassSummaryProps): ReactNode 
     <QueryView query={query}>
       {({ summary, students, unpraisedStudents }) => {
         const hasLogsInRange = getTotalCount(summary.totals) > 0;
-        const isTaught = !schoolClass.archived && students.some(({ archived }) => !archived);
+        const hasActiveStudents =
+          !schoolClass.archived && students.some(({ archived }) => !archived);
         return (
           <>
             {hasLogsInRange ? (
               <>
                 <TotalsCard summary={summary} />
-                <TrendCard weeks={summary.weeks} />
+                <TrendCard weeks={summary.weeks} range={selection.range} />
                 <TopBehavioursCard behaviours={summary.behaviours} />
                 <CategoriesCard categories={summary.categories} />
               </>
@@ -63,7 +64,7 @@ function ClassSummary({ schoolClass, selection }: ClassSummaryProps): ReactNode 
                 firstLogAction={<Button label="Back to the class" onPress={navigation.goBack} />}
               />
             )}
-            {isTaught && <NoPraiseCard students={unpraisedStudents} />}
+            {hasActiveStudents && <NoPraiseCard students={unpraisedStudents} />}
             {students.length > 0 && <StudentTotalsList students={students} />}
             {hasLogsInRange && (
               <View style={styles.latestLogs}>

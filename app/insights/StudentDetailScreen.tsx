@@ -34,9 +34,10 @@ const MAX_HEADER_NAME_LENGTH = 40;
 interface StudentSummaryProps {
   scope: Required<LogScope>;
   selection: RangeSelection;
+  isLoggable: boolean;
 }
 
-function StudentSummary({ scope, selection }: StudentSummaryProps): ReactNode {
+function StudentSummary({ scope, selection, isLoggable }: StudentSummaryProps): ReactNode {
   const navigation = useNavigation();
   return (
     <QueryView query={useSummary(scope, selection.range)}>
@@ -44,17 +45,19 @@ function StudentSummary({ scope, selection }: StudentSummaryProps): ReactNode {
         getTotalCount(summary.totals) > 0 ? (
           <>
             <TotalsCard summary={summary} />
-            <TrendCard weeks={summary.weeks} />
+            <TrendCard weeks={summary.weeks} range={selection.range} />
             <CategoriesCard categories={summary.categories} />
           </>
         ) : (
           <NoLogsCard
             selection={selection}
             firstLogAction={
-              <Button
-                label="Log a behaviour"
-                onPress={() => navigation.navigate('LogSheet', { ...scope, polarity: null })}
-              />
+              isLoggable && (
+                <Button
+                  label="Log a behaviour"
+                  onPress={() => navigation.navigate('LogSheet', { ...scope, polarity: null })}
+                />
+              )
             }
           />
         )
@@ -99,7 +102,11 @@ function StudentDetail({ student, schoolClass }: StudentInClass): ReactNode {
                   />
                 </RowGroup>
                 <RangeSelector selection={selection} />
-                <StudentSummary scope={scope} selection={selection} />
+                <StudentSummary
+                  isLoggable={!student.archived}
+                  scope={scope}
+                  selection={selection}
+                />
               </>
             }
           />

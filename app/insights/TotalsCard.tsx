@@ -11,8 +11,8 @@ import { spacing } from '@/theme/metrics';
 
 function describeTotals({ totals, wholeClassTotals }: Summary): string {
   const wholeClassCount = getTotalCount(wholeClassTotals);
-  const share = wholeClassCount === 0 ? 'none' : formatNumber(wholeClassCount);
-  return `${formatCount(getTotalCount(totals), 'log')}, ${share} from whole-class logs`;
+  const wholeClassText = wholeClassCount === 0 ? 'none' : formatNumber(wholeClassCount);
+  return `${formatCount(getTotalCount(totals), 'log')}, ${wholeClassText} from whole-class logs`;
 }
 
 export function TotalsCard({ summary }: { summary: Summary }): ReactNode {

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
 import { usePalette } from '@/contexts/palette';
+import { getFirstDay, type DateRange } from '@/domain/dateRange';
 import { describeCounts, POLARITIES, POLARITY_LABELS } from '@/domain/polarity';
 import type { WeekCounts } from '@/domain/summary';
 import { formatCount } from '@/domain/text';
@@ -21,19 +22,24 @@ const MAX_WEEK_COUNT = 156;
 /** Replaced at the first layout. It only keeps the height of the card from changing. */
 const INITIAL_CHART_WIDTH = 240;
 
-function formatWeek({ weekStart }: WeekCounts): string {
-  return `Week of ${formatCalendarDate(weekStart, 'dayMonthYear')}`;
+/** A range that starts after a Monday counts only part of its first week. */
+function formatWeek({ weekStart }: WeekCounts, range: DateRange): string {
+  const label = `Week of ${formatCalendarDate(weekStart, 'dayMonthYear')}`;
+  const firstDay = getFirstDay(range);
+  return weekStart < firstDay
+    ? `${label} (from ${formatCalendarDate(firstDay, 'dayMonth')})`
+    : label;
 }
 
-function describeWeek(week: WeekCounts): string {
-  return `${formatWeek(week)}, ${describeCounts(week)}`;
+function describeWeek(week: WeekCounts, range: DateRange): string {
+  return `${formatWeek(week, range)}, ${describeCounts(week)}`;
 }
 
-function describeTrend(weeks: WeekCounts[]): string {
+function describeTrend(weeks: WeekCounts[], range: DateRange): string {
   const outerWeeks = weeks.filter((_, index) => index === 0 || index === weeks.length - 1);
   return [
     `Line chart of ${formatCount(weeks.length, 'week')}`,
-    ...outerWeeks.map(describeWeek),
+    ...outerWeeks.map((week) => describeWeek(week, range)),
   ].join('. ');
 }
 
@@ -62,7 +68,7 @@ function Legend(): ReactNode {
   );
 }
 
-export function TrendCard({ weeks }: { weeks: WeekCounts[] }): ReactNode {
+export function TrendCard({ weeks, range }: { weeks: WeekCounts[]; range: DateRange }): ReactNode {
   const [chartWidth, setChartWidth] = useState(INITIAL_CHART_WIDTH);
   const [showsNumbers, setShowsNumbers] = useState(false);
   const visibleWeeks = weeks.slice(-MAX_WEEK_COUNT);
@@ -71,7 +77,7 @@ export function TrendCard({ weeks }: { weeks: WeekCounts[] }): ReactNode {
       <View
         accessible
         role="img"
-        aria-label={describeTrend(visibleWeeks)}
+        aria-label={describeTrend(visibleWeeks, range)}
         // A screen that is covered by another can report a width of 0.
         onLayout={({ nativeEvent }) => setChartWidth(nativeEvent.layout.width || chartWidth)}
       >
@@ -95,11 +101,11 @@ export function TrendCard({ weeks }: { weeks: WeekCounts[] }): ReactNode {
             key={week.weekStart}
             accessible
             role="group"
-            aria-label={describeWeek(week)}
+            aria-label={describeWeek(week, range)}
             style={styles.week}
           >
             <Typography variant="secondary" style={styles.weekName}>
-              {formatWeek(week)}
+              {formatWeek(week, range)}
             </Typography>
             <CountBadges counts={week} />
           </View>

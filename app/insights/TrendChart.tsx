@@ -44,6 +44,8 @@ export function TrendChart({ weeks, width }: TrendChartProps): ReactNode {
   return (
     <View style={styles.chart}>
       <LineChart
+        // The library moves its markers, but not its lines, when only the width changes.
+        key={width}
         data={weeks.map(({ positive }) => ({ value: positive }))}
         data2={weeks.map(({ negative }) => ({ value: negative }))}
         color1={palette.positive}

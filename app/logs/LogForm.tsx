@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +10,7 @@ import { SaveErrorNotice } from '@/components/SaveErrorNotice';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
+import { Typography } from '@/components/ui/Typography';
 import { useServices } from '@/contexts/services';
 import type { BehaviourType, CategoryWithBehaviours } from '@/domain/behaviour';
 import { validateOccurredAt } from '@/domain/behaviourLog';
@@ -27,6 +27,8 @@ interface LogFormProps {
   /** Names the students in the toast and, for a whole class, on the Save button. */
   subject: string;
   isWholeClass: boolean;
+  /** True once the teacher has changed the checklist of a whole-class log. */
+  hasStudentChanges?: boolean;
   initialPolarity: Polarity | null;
   heading: ReactNode;
   /** Shown above the polarity toggle. */
@@ -39,11 +41,11 @@ export function LogForm({
   studentIds,
   subject,
   isWholeClass,
+  hasStudentChanges = false,
   initialPolarity,
   heading,
   children,
 }: LogFormProps): ReactNode {
-  const navigation = useNavigation();
   const { clock } = useServices();
   const saveLog = useSaveLog();
   const [polarity, setPolarity] = useState(initialPolarity);
@@ -51,7 +53,9 @@ export function LogForm({
   // Each of these is null until the teacher opens its field.
   const [noteText, setNoteText] = useState<string | null>(null);
   const [occurredAt, setOccurredAt] = useState<WallClock | null>(null);
-  const disableDiscardGuard = useDiscardGuard(!!noteText?.trim());
+  const closeForm = useDiscardGuard(
+    hasStudentChanges || !!noteText?.trim() || (occurredAt !== null && selected !== null),
+  );
 
   const note = noteSchema.safeParse(noteText ?? '');
   const timeError =
@@ -61,11 +65,16 @@ export function LogForm({
 
   const saveAction = useAsyncAction(async (behaviour: BehaviourType) => {
     await saveLog(
-      { studentIds, isWholeClass, behaviour, occurredAt, note: note.data ?? null },
+      {
+        studentIds,
+        isWholeClass: studentIds.length > 1,
+        behaviour,
+        occurredAt,
+        note: note.data ?? null,
+      },
       subject,
     );
-    disableDiscardGuard();
-    navigation.goBack();
+    closeForm();
   });
 
   function changePolarity(newPolarity: Polarity): void {
@@ -76,6 +85,11 @@ export function LogForm({
   const footer = (
     <>
       {saveAction.hasFailed && <SaveErrorNotice />}
+      {hasSaveButton && !selected && (
+        <Typography variant="secondary" color="textSecondary" isCentered>
+          Choose a behaviour.
+        </Typography>
+      )}
       {hasSaveButton && (
         <Button
           label={isWholeClass ? `Save for ${subject}` : 'Save'}

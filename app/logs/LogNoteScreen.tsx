@@ -9,25 +9,24 @@ import { SaveFooter } from '@/components/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetHeading } from '@/components/ui/SheetHeading';
 import { noteSchema } from '@/domain/text';
-import { useUpdateLogs } from '@/queries/logs';
+import { useEditLogs } from '@/queries/logs';
 
 import type { ScreenProps } from '../navigation';
 
 const noteFormSchema = z.object({ note: noteSchema });
 
 /** Adds a note to the logs that were just saved. */
-export function LogNoteScreen({ navigation, route }: ScreenProps<'LogNote'>): ReactNode {
+export function LogNoteScreen({ route }: ScreenProps<'LogNote'>): ReactNode {
   const { logIds, subject, behaviourName } = route.params;
-  const updateLogs = useUpdateLogs();
+  const editLogs = useEditLogs();
   const form = useForm(noteFormSchema, { note: '' });
-  const disableDiscardGuard = useDiscardGuard(form.isDirty);
+  const closeForm = useDiscardGuard(form.isDirty);
 
   const saveAction = useAsyncAction(async () => {
-    const changes = form.validate();
-    if (!changes) return;
-    if (changes.note !== null) await updateLogs.mutateAsync({ logIds, changes });
-    disableDiscardGuard();
-    navigation.goBack();
+    const edit = form.validate();
+    if (!edit) return;
+    if (edit.note !== null) await editLogs.mutateAsync({ logIds, edit });
+    closeForm();
   });
 
   return (

@@ -28,6 +28,7 @@ function WholeClassForm({
       studentIds={studentIds}
       subject={formatCount(studentIds.length, 'student')}
       isWholeClass
+      hasStudentChanges={studentIds.length < students.length}
       initialPolarity="positive"
       heading={<SheetHeading title="Whole class" subtitle={schoolClass.name} />}
     >

@@ -75,6 +75,18 @@ describe('saving', () => {
     expect(await app.listLogs()).toHaveLength(1);
   });
 
+  test('a slow save does not close the board after the sheet was closed', async () => {
+    await swipeStudent('Aisha Khan', 80);
+    const behaviour = await findControl('On task, positive');
+    const closeButton = await findControl('Close');
+
+    fireEvent.press(behaviour);
+    fireEvent.press(closeButton);
+    await advanceTime();
+
+    expect(screen.getByLabelText('Aisha Khan, +1, −0')).toBeOnTheScreen();
+  });
+
   test('one log re-renders one tile', async () => {
     await press('Got it');
     await swipeStudent('Aisha Khan', 80);
@@ -199,6 +211,16 @@ describe('a whole-class log', () => {
     await press('Select none');
 
     expect(screen.getByRole('button', { name: 'Save for 0 students' })).toBeDisabled();
+  });
+
+  test('asks before it discards a changed checklist', async () => {
+    await press('Whole class');
+    await press(/^Choose students/);
+    await press('Ben Carter');
+
+    await press('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('is undone as a whole', async () => {

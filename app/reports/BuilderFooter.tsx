@@ -15,7 +15,12 @@ import { useCsvExport } from './useCsvExport';
 
 function FooterHint({ children }: { children: string }): ReactNode {
   return (
-    <Typography aria-live="polite" variant="secondary" color="textSecondary" isCentered>
+    <Typography
+      accessibilityLiveRegion="polite"
+      variant="secondary"
+      color="textSecondary"
+      isCentered
+    >
       {children}
     </Typography>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CountBadge, CountBadges } from '@/components/CountBadges';
 import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
+import type { DateRange } from '@/domain/dateRange';
 import { POLARITIES, type Polarity } from '@/domain/polarity';
 import type { Summary } from '@/domain/summary';
 import { getTopBehaviours, REPORT_TEXT, TOP_BEHAVIOUR_TITLES } from '@/reports/content';
@@ -70,17 +71,19 @@ function BehavioursCard({ summary, polarity, hasBars }: BehavioursCardProps): Re
 interface PreviewSummaryProps {
   section: ReportSection;
   options: ReportOptions;
+  range: DateRange;
 }
 
 /** Has the blocks of the PDF's summary, in the same order. */
 export function PreviewSummary({
   section: { kind, summary, studentTotals },
   options: { includeSummary, includeCharts },
+  range,
 }: PreviewSummaryProps): ReactNode {
   return (
     <>
       {includeSummary && <TotalsCard summary={summary} />}
-      {includeCharts && <TrendCard weeks={summary.weeks} />}
+      {includeCharts && <TrendCard weeks={summary.weeks} range={range} />}
       {includeCharts && <CategoriesCard categories={summary.categories} />}
       {(includeSummary || includeCharts) &&
         POLARITIES.map((polarity) => (

@@ -22,7 +22,11 @@ interface SectionPagerProps {
 function SectionPager({ index, sectionCount, onChange }: SectionPagerProps): ReactNode {
   return (
     <View style={styles.pager}>
-      <Typography aria-live="polite" variant="secondaryStrong" style={styles.position}>
+      <Typography
+        accessibilityLiveRegion="polite"
+        variant="secondaryStrong"
+        style={styles.position}
+      >
         Student {index + 1} of {sectionCount}
       </Typography>
       <IconButton
@@ -60,6 +64,18 @@ export function ReportPreview({ report, file }: GeneratedReport): ReactNode {
     if (isConfirmed) deliverFile('share');
   }
 
+  /** expo-print opens the iOS print view double-sided, and has no option to change that. */
+  async function confirmAndPrint(): Promise<void> {
+    const isConfirmed =
+      sectionCount === 1 ||
+      (await showDialog({
+        title: 'Print on one side only',
+        message: 'Turn off double-sided in the print options, or two students may share a sheet.',
+        actions: [{ label: 'Continue', value: true }],
+      }));
+    if (isConfirmed) deliverFile('print');
+  }
+
   return (
     <Screen
       title="Preview"
@@ -72,7 +88,7 @@ export function ReportPreview({ report, file }: GeneratedReport): ReactNode {
             variant="secondary"
             disabled={isPending}
             style={styles.button}
-            onPress={() => deliverFile('print')}
+            onPress={confirmAndPrint}
           />
           <Button
             label="Save"

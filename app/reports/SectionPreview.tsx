@@ -37,7 +37,7 @@ export function SectionPreview({ report, section }: SectionPreviewProps): ReactN
         <View style={styles.header}>
           <PreviewCover report={report} section={section} />
           {getTotalCount(summary.totals) > 0 ? (
-            <PreviewSummary section={section} options={report.options} />
+            <PreviewSummary section={section} options={report.options} range={report.range} />
           ) : (
             <Card>
               <Typography isCentered style={styles.emptyMessage}>

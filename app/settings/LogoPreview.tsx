@@ -19,7 +19,7 @@ interface LogoPreviewProps {
 export function LogoPreview({ uri, schoolName }: LogoPreviewProps): ReactNode {
   return (
     <PaletteContext value={lightPalette}>
-      <Card style={styles.paper}>
+      <Card style={styles.preview}>
         {uri ? (
           <Image
             accessible
@@ -46,6 +46,6 @@ export function LogoPreview({ uri, schoolName }: LogoPreviewProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  paper: { alignItems: 'center', paddingVertical: spacing.xl },
+  preview: { alignItems: 'center', paddingVertical: spacing.xl },
   logo: { width: '100%', height: LOGO_SIZE },
 });

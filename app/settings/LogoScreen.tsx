@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
+import { DeleteRow } from '@/components/DeleteRow';
 import { useAsyncAction } from '@/components/hooks/useAsyncAction';
 import { useShowSaveError } from '@/components/hooks/useShowSaveError';
 import { PlusBadge } from '@/components/PlusBadge';
 import { QueryScreen } from '@/components/QueryView';
 import { SaveErrorNotice } from '@/components/SaveErrorNotice';
 import { Button } from '@/components/ui/Button';
-import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -71,13 +71,7 @@ function RemoveLogoRow(): ReactNode {
 
   return (
     <RowGroup>
-      <ListRow
-        icon="trash-outline"
-        tone="negative"
-        title="Remove logo"
-        hasChevron={false}
-        onPress={removeAction.run}
-      />
+      <DeleteRow title="Remove logo" onPress={removeAction.run} />
     </RowGroup>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useAsyncAction } from '@/components/hooks/useAsyncAction';
+import { useCloseScreen } from '@/components/hooks/useCloseScreen';
 import { useShowSaveError } from '@/components/hooks/useShowSaveError';
 import { QueryView } from '@/components/QueryView';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -10,15 +11,14 @@ import { Typography } from '@/components/ui/Typography';
 import { formatMonthName } from '@/domain/schoolDetails';
 import { useSettings, useUpdateSettings } from '@/queries/settings';
 
-import type { ScreenProps } from '../navigation';
-
 const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 
-export function SchoolYearScreen({ navigation }: ScreenProps<'SchoolYear'>): ReactNode {
+export function SchoolYearScreen(): ReactNode {
+  const closeScreen = useCloseScreen();
   const updateSettings = useUpdateSettings();
   const selectAction = useAsyncAction(async (schoolYearStartMonth: number) => {
     await updateSettings.mutateAsync({ schoolYearStartMonth });
-    navigation.goBack();
+    closeScreen();
   }, useShowSaveError());
 
   return (

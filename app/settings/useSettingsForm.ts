@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { z } from 'zod';
 
 import { useAsyncAction, type AsyncAction } from '@/components/hooks/useAsyncAction';
@@ -12,17 +11,15 @@ export function useSettingsForm<Values extends Record<keyof Values, string>>(
   schema: z.ZodType<Partial<Settings>>,
   initialValues: Values,
 ): { form: Form<Values, Partial<Settings>>; saveAction: AsyncAction<[]> } {
-  const navigation = useNavigation();
   const updateSettings = useUpdateSettings();
   const form = useForm(schema, initialValues);
-  const disableDiscardGuard = useDiscardGuard(form.isDirty);
+  const closeForm = useDiscardGuard(form.isDirty);
 
   const saveAction = useAsyncAction(async () => {
     const changes = form.validate();
     if (!changes) return;
     await updateSettings.mutateAsync(changes);
-    disableDiscardGuard();
-    navigation.goBack();
+    closeForm();
   });
 
   return { form, saveAction };

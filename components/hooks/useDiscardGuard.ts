@@ -3,12 +3,15 @@ import { useRef } from 'react';
 
 import { useShowDialog } from '@/contexts/dialog';
 
+import { useCloseScreen, type CloseScreen } from './useCloseScreen';
+
 /**
- * Asks before any navigation removes the screen while `isDirty`. Returns the function that
- * disables the guard: call it after a successful write, before navigating.
+ * Asks before any navigation removes the screen while `isDirty`. Returns a function that
+ * closes the screen without asking: call it after a successful write.
  */
-export function useDiscardGuard(isDirty: boolean): () => void {
+export function useDiscardGuard(isDirty: boolean): CloseScreen {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const showDialog = useShowDialog();
   const isDisabledRef = useRef(false);
 
@@ -24,7 +27,8 @@ export function useDiscardGuard(isDirty: boolean): () => void {
     if (shouldRemove) navigation.dispatch(data.action);
   });
 
-  return () => {
+  return (action) => {
     isDisabledRef.current = true;
+    closeScreen(action);
   };
 }

@@ -8,13 +8,11 @@ export interface TextFieldBinding {
 }
 
 export interface Form<Values, Output> {
-  values: Values;
   isDirty: boolean;
   /** Returns the props that connect a `TextField` to the field `name`. */
   bindField(name: keyof Values): TextFieldBinding;
   /** Returns the parsed values, or null after showing each field's error. */
   validate(): Output | null;
-  reset(): void;
 }
 
 /** Holds a form's text fields. Errors show from the first `validate` call and then follow edits. */
@@ -28,7 +26,6 @@ export function useForm<Values extends Record<keyof Values, string>, Output>(
   const issues = showsErrors ? (result.error?.issues ?? []) : [];
 
   return {
-    values,
     isDirty: JSON.stringify(values) !== JSON.stringify(initialValues),
     bindField: (name) => ({
       value: values[name],
@@ -38,10 +35,6 @@ export function useForm<Values extends Record<keyof Values, string>, Output>(
     validate: () => {
       setShowsErrors(true);
       return result.success ? result.data : null;
-    },
-    reset: () => {
-      setValues(initialValues);
-      setShowsErrors(false);
     },
   };
 }

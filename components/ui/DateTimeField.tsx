@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 
 import { useServices } from '@/contexts/services';
 import { useToday } from '@/contexts/today';
@@ -40,8 +40,8 @@ export function DateTimeField({
 
   function togglePicker(): void {
     Keyboard.dismiss();
-    // An inline picker reports no change for the date that it already shows.
-    if (value === null) onChange(today);
+    // An inline picker reports no change for the date that it already shows. Android's dialog does.
+    if (value === null && Platform.OS !== 'android') onChange(today);
     setIsOpen(!isOpen);
   }
 

@@ -5,6 +5,7 @@ import { radius, spacing } from '@/theme/metrics';
 
 import { createStyles } from './createStyles';
 import { Typography } from './Typography';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldText {
   label: string;
@@ -21,6 +22,7 @@ export function Field({
   children,
 }: FieldText & { children: ReactNode }): ReactNode {
   const styles = useFieldStyles();
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Typography variant="secondaryStrong" color="textSecondary">
@@ -28,7 +30,7 @@ export function Field({
       </Typography>
       {children}
       {error ? (
-        <Typography role="alert" aria-live="polite" variant="secondary" color="negative">
+        <Typography role="alert" variant="secondary" color="negative">
           {error}
         </Typography>
       ) : (

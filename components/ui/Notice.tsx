@@ -8,6 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { TONES, type Tone } from './tones';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   title?: string;
@@ -27,6 +28,7 @@ export function Notice({
 }: NoticeProps): ReactNode {
   const { content, container } = TONES[tone];
   const isAlert = tone === 'negative';
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <View
       style={[
@@ -41,7 +43,7 @@ export function Notice({
         size={20}
       />
       <View style={styles.body}>
-        <View accessible role={isAlert ? 'alert' : undefined} aria-live="polite">
+        <View accessible role={isAlert ? 'alert' : undefined}>
           {title !== undefined && <Typography variant="secondaryStrong">{title}</Typography>}
           <Typography variant="secondary">{message}</Typography>
         </View>

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, spacing } from '@/theme/metrics';
 
 import { createStyles } from './createStyles';
+import { FormScrollView } from './FormScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ToastOutlet } from './ToastOutlet';
 
@@ -67,12 +68,11 @@ export function Screen({
           {hasOwnList ? (
             children
           ) : (
-            <ScrollView
-              {...listProps}
+            <FormScrollView
               contentContainerStyle={[listProps.contentContainerStyle, styles.content]}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           )}
           <ToastOutlet bottomInset={footer ? 0 : insets.bottom} />
         </View>

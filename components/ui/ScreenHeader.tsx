@@ -9,7 +9,7 @@ import { IconButton } from './IconButton';
 import { Typography } from './Typography';
 
 /** A longer title is set smaller, so that the fixed header leaves room for the content. */
-const LONG_TITLE_LENGTH = 24;
+export const LONG_TITLE_LENGTH = 24;
 const NARROW_SCREEN_WIDTH = 360;
 
 function getTitleVariant({ title, isRoot }: ScreenHeaderProps, screenWidth: number): TextVariant {
@@ -36,6 +36,7 @@ export function ScreenHeader({ title, subtitle, actions, isRoot }: ScreenHeaderP
       <View style={[styles.text, !isRoot && styles.textAfterButton]}>
         <Typography
           role="heading"
+          numberOfLines={3}
           variant={getTitleVariant({ title, isRoot }, width)}
           maxFontSizeMultiplier={1.4}
         >

@@ -1,11 +1,17 @@
 import type { ReactNode } from 'react';
 
+import { LONG_TITLE_LENGTH } from './ScreenHeader';
 import { Typography } from './Typography';
 
 export function SheetHeading({ title, subtitle }: { title: string; subtitle?: string }): ReactNode {
   return (
     <>
-      <Typography role="heading" variant="section" maxFontSizeMultiplier={1.4}>
+      <Typography
+        role="heading"
+        variant={title.length > LONG_TITLE_LENGTH ? 'bodyStrong' : 'section'}
+        numberOfLines={4}
+        maxFontSizeMultiplier={1.4}
+      >
         {title}
       </Typography>
       {subtitle !== undefined && (

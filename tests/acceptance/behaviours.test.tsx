@@ -99,7 +99,7 @@ test('a duplicate name shows an error', async () => {
 
   await addBehaviour(' on TASK ');
 
-  expect(screen.getByText('That name is already in your library.')).toBeOnTheScreen();
+  expect(screen.getByText(/^That name is already in your library/)).toBeOnTheScreen();
 });
 
 test('a deleted behaviour that has logs can be brought back', async () => {
@@ -113,4 +113,54 @@ test('a deleted behaviour that has logs can be brought back', async () => {
   await press('Great answer, Bring back');
 
   expect(await listLogSheetBehaviours(app)).toContain('Great answer');
+});
+
+test('a behaviour moves to a new category', async () => {
+  const app = await openLibrary();
+  await press('Add category');
+  await fill('Name', 'Lab work');
+  await press('Save');
+
+  await press('On task, positive');
+  await press('Lab work');
+  await press('Save');
+
+  expect((await listLogSheetBehaviours(app)).at(-1)).toBe('On task');
+});
+
+test('a category can be renamed', async () => {
+  await openLibrary();
+
+  await press('Edit Effort');
+  await fill('Name', 'Work ethic');
+  await press('Save');
+
+  expect(screen.getByRole('heading', { name: 'Work ethic' })).toBeOnTheScreen();
+});
+
+async function deleteCategory(name) {
+  await press(`Edit ${name}`);
+  await press('Delete category');
+  await press('Delete');
+}
+
+test('a deleted category can be brought back with its behaviours', async () => {
+  const app = await openLibrary();
+  await deleteCategory('Learning');
+  expect(screen.queryByText('Great answer')).toBeNull();
+
+  await press('Archived');
+  await press(/^Whole category/);
+
+  expect(await listLogSheetBehaviours(app)).toContain('Great answer');
+});
+
+test('the last category with a positive behaviour cannot be deleted', async () => {
+  await openLibrary();
+  for (const name of ['Learning', 'Effort', 'Respect']) await deleteCategory(name);
+
+  await press('Edit Readiness');
+  await press('Delete category');
+
+  expect(screen.getByText('Readiness can’t be deleted')).toBeOnTheScreen();
 });

@@ -9,13 +9,18 @@ const VIEWPORTS = {
 
 const ANIMATION_DURATION_MS = 300;
 
+async function waitUntilSettled(page: Page) {
+  await page.waitForFunction(() => globalThis.devServices.databaseFile.isIdle());
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+}
+
 /** Writes `screenshots/<viewport>/<name>-<scheme>.png`. `VIEWPORTS=phone` limits the sizes. */
 export async function saveScreenshots(page: Page, name: string) {
   for (const viewportName of process.env.VIEWPORTS?.split(',') ?? Object.keys(VIEWPORTS)) {
     await page.setViewportSize(VIEWPORTS[viewportName]);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await waitUntilSettled(page);
       await page.screenshot({ path: `screenshots/${viewportName}/${name}-${colorScheme}.png` });
     }
   }
@@ -23,7 +28,7 @@ export async function saveScreenshots(page: Page, name: string) {
 }
 
 export async function auditState(page: Page, name: string) {
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await waitUntilSettled(page);
   if (await page.evaluate(() => !('axe' in globalThis))) await page.evaluate(axe.source);
   const violations = await page.evaluate(async () => {
     const results = await globalThis.axe.run('#root', {
