@@ -59,7 +59,7 @@ describe('Student Detail', () => {
 
     expect(screen.getAllByLabelText(/^Week of/).map(({ props }) => props['aria-label'])).toEqual([
       'Week of 11 Jan 2027, +1, −0',
-      'Week of 4 Jan 2027, +0, −0',
+      'Week of 4 Jan 2027 (from 6 Jan), +0, −0',
     ]);
   });
 
