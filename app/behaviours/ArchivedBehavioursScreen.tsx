@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import { useShowSaveError } from '@/components/hooks/useShowSaveError';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { Typography } from '@/components/ui/Typography';
 import type { CategoryWithBehaviours } from '@/domain/behaviour';
 import { useRestoreBehaviour, useSetCategoryArchived } from '@/queries/behaviours';
 
@@ -20,11 +20,8 @@ function ArchivedRows({ category }: { category: CategoryWithBehaviours }): React
   const restoreCategory = useSetCategoryArchived(false);
   const rowProps = {
     hasChevron: false,
-    trailing: (
-      <Typography variant="secondaryStrong" color="primary">
-        Bring back
-      </Typography>
-    ),
+    value: 'Bring back',
+    trailing: <Icon name="arrow-undo-outline" color="primary" size={20} />,
   };
   return (
     <RowGroup title={category.name}>

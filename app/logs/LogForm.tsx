@@ -147,6 +147,6 @@ export function LogForm({
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', gap: spacing.sm },
-  option: { flex: 1 },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  option: { flexGrow: 1, minWidth: '45%' },
 });
