@@ -1,9 +1,9 @@
 import type { SqlExecutor } from '@/database/connection';
-import { readLogoBase64 } from '@/database/logo';
 import { selectJsonChunk } from '@/database/rows';
 import { getSettings } from '@/database/settings';
 import { RECORD_TABLES, type TableName } from '@/database/tables';
 import { BACKUP_FORMAT_VERSION, BACKUP_SETTINGS_FIELDS } from '@/domain/backupFile';
+import { readLogoBase64 } from '@/services/logoFiles';
 import type { FileStore } from '@/services/types';
 
 export interface TextChunk {

@@ -1,6 +1,6 @@
-import { deleteLogoFile, writeLogoFile } from '@/database/logo';
+import { replaceLogo } from '@/database/logo';
 import { hasUserData, replaceRecords, type ProgressListener } from '@/database/records';
-import { getSettings, updateSettings } from '@/database/settings';
+import { updateSettings } from '@/database/settings';
 import { exceedsSizeLimit, type BackupDocument } from '@/domain/backupFile';
 import type { StoredBackup } from '@/domain/storedBackup';
 
@@ -28,27 +28,22 @@ async function writeSafetyBackup(dependencies: BackupDependencies): Promise<Stor
   }
 }
 
-async function replaceData(
-  { database, files, createId }: BackupDependencies,
+function replaceData(
+  dependencies: BackupDependencies,
   document: BackupDocument,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  const { logoBase64 } = document;
-  const logoPath = logoBase64 ? await writeLogoFile(files, createId, logoBase64) : null;
   // The schedule and the backup dates belong to this phone, and the file's `logoPath` is untrusted.
-  const { backupSchedule, lastBackupAt, ...restoredSettings } = document.settings;
-  let unusedLogoPath = logoPath;
-  try {
-    unusedLogoPath = await database.runInTransaction(async (transaction) => {
-      const previousSettings = await getSettings(transaction);
+  const { backupSchedule, lastBackupAt, logoPath, ...restoredSettings } = document.settings;
+  return replaceLogo(
+    dependencies.database,
+    dependencies,
+    document.logoBase64 || null,
+    async (transaction) => {
       await replaceRecords(transaction, document, onProgress);
-      await updateSettings(transaction, { ...restoredSettings, logoPath });
-      return previousSettings.logoPath;
-    });
-  } finally {
-    // A leftover file must not make a committed restore look like a failed one.
-    await deleteLogoFile(files, unusedLogoPath).catch(() => undefined);
-  }
+      await updateSettings(transaction, restoredSettings);
+    },
+  );
 }
 
 /** Replaces all data with `document`. A rejection leaves the data and the backups as they were. */

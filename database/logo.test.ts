@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { deleteLogoFile, readLogoBase64 } from '@/services/logoFiles';
 import { createMemoryFileStore } from '@/tests/support/memoryFileStore';
 import { createTestSchool } from '@/tests/support/testSchool';
 
-import { deleteLogoFile, readLogoBase64, replaceLogo } from './logo';
+import { replaceLogo } from './logo';
 import { getSettings } from './settings';
 
 const OLD_LOGO = btoa('old logo');

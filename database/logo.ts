@@ -1,59 +1,25 @@
-import type { DeviceServices, FilePath, FileStore } from '@/services/types';
+import { deleteLogoFile, writeLogoFile } from '@/services/logoFiles';
+import type { DeviceServices } from '@/services/types';
 
-import type { Database } from './connection';
+import type { Database, SqlExecutor } from './connection';
 import { getSettings, updateSettings } from './settings';
 
-function resolveLogoPath(logoPath: string): FilePath {
-  return `documents/${logoPath}`;
-}
-
-/** Rejects any path that could name a file outside the logos directory. */
-function isLogoPath(logoPath: string | null): logoPath is string {
-  return logoPath !== null && /^logos\/[\w-]+\.png$/.test(logoPath);
-}
-
-/** Resolves to null if `logoPath` is null or names no logo file. */
-export async function readLogoBase64(
-  files: FileStore,
-  logoPath: string | null,
-): Promise<string | null> {
-  if (!isLogoPath(logoPath)) return null;
-  const path = resolveLogoPath(logoPath);
-  return (await files.getByteCount(path)) ? files.readBase64(path) : null;
-}
-
-/** Writes a PNG to a new file, and resolves to its `logoPath`. A failure leaves no file. */
-export async function writeLogoFile(
-  files: FileStore,
-  createId: () => string,
-  base64: string,
-): Promise<string> {
-  const logoPath = `logos/${createId()}.png`;
-  try {
-    await files.writeBase64(resolveLogoPath(logoPath), base64);
-  } catch (error) {
-    await deleteLogoFile(files, logoPath);
-    throw error;
-  }
-  return logoPath;
-}
-
-/** Does nothing if `logoPath` is null or names no logo file. */
-export async function deleteLogoFile(files: FileStore, logoPath: string | null): Promise<void> {
-  if (isLogoPath(logoPath)) await files.deleteFile(resolveLogoPath(logoPath));
-}
-
-/** Stores the PNG `base64` as the logo, or removes the logo if null. A rejection changes nothing. */
+/**
+ * Stores the PNG `base64` as the logo, or removes the logo if null. `writeOtherChanges` runs in the
+ * same transaction. The old file is deleted only after the commit, so a rejection changes nothing.
+ */
 export async function replaceLogo(
   database: Database,
   { files, createId }: Pick<DeviceServices, 'files' | 'createId'>,
   base64: string | null,
+  writeOtherChanges?: (transaction: SqlExecutor) => Promise<void>,
 ): Promise<void> {
   const logoPath = base64 === null ? null : await writeLogoFile(files, createId, base64);
   let unusedPath = logoPath;
   try {
     unusedPath = await database.runInTransaction(async (transaction) => {
       const previous = await getSettings(transaction);
+      await writeOtherChanges?.(transaction);
       await updateSettings(transaction, { logoPath });
       return previous.logoPath;
     });

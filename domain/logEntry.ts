@@ -30,18 +30,22 @@ export interface LogEntry {
   logs: [NamedLog, ...NamedLog[]];
 }
 
-/** A log that was edited apart from its batch gets another key, and so its own entry. */
-function getEntryKey(log: NamedLog): string {
-  if (log.batchId === null) return log.id;
-  const { batchId, className, occurredAt, behaviourTypeId, polarity, note } = log;
-  return JSON.stringify([batchId, className, occurredAt, behaviourTypeId, polarity, note]);
+type BatchFields = Pick<
+  BehaviourLog,
+  'batchId' | 'occurredAt' | 'behaviourTypeId' | 'polarity' | 'note'
+>;
+
+/** Returns null without a batch. A log that was edited apart from its batch gets another key. */
+export function getBatchKey(log: BatchFields): string | null {
+  const { batchId, occurredAt, behaviourTypeId, polarity, note } = log;
+  return batchId && JSON.stringify([batchId, occurredAt, behaviourTypeId, polarity, note]);
 }
 
 /** Each entry takes the position of its first log in `logs`. */
 export function groupLogEntries(logs: NamedLog[]): LogEntry[] {
   const entriesByKey = new Map<string, LogEntry>();
   for (const log of logs) {
-    const key = getEntryKey(log);
+    const key = `${getBatchKey(log) ?? log.id} ${log.className}`;
     const entry = entriesByKey.get(key);
     if (entry) entry.logs.push(log);
     else entriesByKey.set(key, { key, logs: [log] });

@@ -2,8 +2,9 @@ import { useMutation, useQueryClient, type UseQueryResult } from '@tanstack/reac
 
 import { useDatabase } from '@/contexts/database';
 import { useServices } from '@/contexts/services';
-import { readLogoBase64, replaceLogo } from '@/database/logo';
+import { replaceLogo } from '@/database/logo';
 import { getSettings } from '@/database/settings';
+import { readLogoBase64 } from '@/services/logoFiles';
 
 import { refreshQueries } from './queryClient';
 import type { Mutation } from './useDatabaseMutation';

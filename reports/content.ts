@@ -7,7 +7,7 @@ import {
 import type { BehaviourCount, Summary } from '@/domain/summary';
 import { formatCount, formatNumber } from '@/domain/text';
 
-import type { LogEntry } from './logEntries';
+import type { ReportLogEntry } from './logEntries';
 
 const TOP_BEHAVIOUR_COUNT = 5;
 
@@ -18,7 +18,8 @@ export const REPORT_TEXT = {
   positiveShare: 'Positive share',
   emptyPeriod: 'No behaviour was logged in this period.',
   noBehaviours: 'None in this period.',
-  wholeClass: 'Whole class',
+  /** A whole-class log can be for any part of the class. */
+  groupLog: 'Group log',
   upgradeFooter:
     'Made with Chalktally. Upgrade to Chalktally Plus for charts and your school logo.',
 };
@@ -40,18 +41,18 @@ export function formatPositiveShare(counts: PolarityCounts): string {
   return percent === null ? '–' : `${percent}%`;
 }
 
-/** Formats "44 logs in total. 3 came from whole-class logs (2 positive, 1 negative)." */
+/** Formats "44 logs in total. 3 came from whole-class or group logs (2 positive, 1 negative)." */
 export function describeTotals({ totals, wholeClassTotals }: Summary): string {
   const total = `${formatCount(getTotalCount(totals), 'log')} in total.`;
   const wholeClassCount = getTotalCount(wholeClassTotals);
-  if (wholeClassCount === 0) return `${total} None came from whole-class logs.`;
+  if (wholeClassCount === 0) return `${total} None came from whole-class or group logs.`;
   const { positive, negative } = wholeClassTotals;
   const split = `${formatNumber(positive)} positive, ${formatNumber(negative)} negative`;
-  return `${total} ${formatNumber(wholeClassCount)} came from whole-class logs (${split}).`;
+  return `${total} ${formatNumber(wholeClassCount)} came from whole-class or group logs (${split}).`;
 }
 
 /** Returns the student's name, or "28 students" for a merged entry. */
-export function describeEntryStudents({ studentNames }: LogEntry): string {
+export function describeEntryStudents({ studentNames }: ReportLogEntry): string {
   return studentNames.length > 1
     ? formatCount(studentNames.length, 'student')
     : studentNames.join();

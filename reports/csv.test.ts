@@ -28,7 +28,7 @@ test('the file has a byte-order mark, a header and CRLF line ends', async () => 
   await school.addLog(school.students[0], 'Calling out', IN_RANGE);
 
   expect(await exportText(school, 'class')).toBe(
-    '\uFEFFDate,Time,Class,Grade,School year,First name,Last name,Behaviour,Category,Kind,Whole class\r\n' +
+    '\uFEFFDate,Time,Class,Grade,School year,First name,Last name,Behaviour,Category,Kind,Group log\r\n' +
       '2026-12-01,09:15,7B Science,7,2026–27,Chloé,Martin,Calling out,Learning,Negative,No\r\n',
   );
 });

@@ -35,7 +35,7 @@ const BASE_COLUMNS: Column[] = [
   { heading: 'Behaviour', getValue: (log) => log.behaviourName },
   { heading: 'Category', getValue: (log) => log.categoryName },
   { heading: 'Kind', getValue: (log) => POLARITY_LABELS[log.polarity] },
-  { heading: 'Whole class', getValue: (log) => (log.batchId === null ? 'No' : 'Yes') },
+  { heading: 'Group log', getValue: (log) => (log.batchId === null ? 'No' : 'Yes') },
 ];
 
 const ALL_COLUMNS: Column[] = [...BASE_COLUMNS, { heading: 'Note', getValue: (log) => log.note }];

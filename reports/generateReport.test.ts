@@ -1,7 +1,7 @@
-import { deleteLogoFile } from '@/database/logo';
 import { updateLogs } from '@/database/logs';
 import { getSettings } from '@/database/settings';
 import { updateStudent } from '@/database/students';
+import { deleteLogoFile } from '@/services/logoFiles';
 import { createFakeDeviceServices } from '@/tests/support/fakeServices';
 import { createReportSchool, LOGO_BASE64 } from '@/tests/support/reportSchool';
 
@@ -49,7 +49,7 @@ describe('content', () => {
 
     expect((await generate('student')).text).toContain(
       '2 Positive 1 Negative 67% Positive share ' +
-        '3 logs in total. 1 came from whole-class logs (1 positive, 0 negative).',
+        '3 logs in total. 1 came from whole-class or group logs (1 positive, 0 negative).',
     );
   });
 

@@ -1,6 +1,5 @@
 import { checkIsPlus } from '@/billing/entitlement';
 import type { SqlExecutor } from '@/database/connection';
-import { readLogoBase64 } from '@/database/logo';
 import { listReportLogs } from '@/database/reportLogs';
 import { getSettings } from '@/database/settings';
 import { getSummariesByStudent, getSummary, listStudentTotals } from '@/database/summaries';
@@ -11,9 +10,10 @@ import type { PaperSize } from '@/domain/settings';
 import { formatStudentName } from '@/domain/student';
 import { groupRows, type Summary } from '@/domain/summary';
 import { toCalendarDate, type CalendarDate } from '@/domain/wallClock';
+import { readLogoBase64 } from '@/services/logoFiles';
 import type { DeviceServices } from '@/services/types';
 
-import { buildLogEntries, type LogEntry } from './logEntries';
+import { buildLogEntries, type ReportLogEntry } from './logEntries';
 import { resolvePaperSize } from './paperSize';
 import {
   loadReportSubject,
@@ -37,7 +37,7 @@ export interface ReportSection {
   /** Empty for a student. */
   studentTotals: NamedCounts[];
   /** Empty unless `includeLogs` is on. */
-  logEntries: LogEntry[];
+  logEntries: ReportLogEntry[];
 }
 
 /** Everything that the PDF and the preview show. It holds no student's private note. */

@@ -1,10 +1,11 @@
 import type { ReportLog } from '@/database/reportLogs';
+import { getBatchKey } from '@/domain/logEntry';
 import type { Polarity } from '@/domain/polarity';
 import { formatStudentName } from '@/domain/student';
 import type { WallClock } from '@/domain/wallClock';
 
 /** One row of a report's log table. */
-export interface LogEntry {
+export interface ReportLogEntry {
   id: number;
   occurredAt: WallClock;
   polarity: Polarity;
@@ -16,18 +17,11 @@ export interface LogEntry {
   note: string | null;
 }
 
-/** A log that was edited on its own no longer matches the rest of its batch. */
-function getEntryKey(log: ReportLog): string | number {
-  return log.batchId === null
-    ? log.rowId
-    : JSON.stringify([log.batchId, log.occurredAt, log.behaviourTypeId, log.polarity, log.note]);
-}
-
 /** Merges the logs of each whole-class log. `logs` is oldest first; the result is newest first. */
-export function buildLogEntries(logs: ReportLog[], includeNotes: boolean): LogEntry[] {
-  const entries = new Map<string | number, LogEntry>();
+export function buildLogEntries(logs: ReportLog[], includeNotes: boolean): ReportLogEntry[] {
+  const entries = new Map<string | number, ReportLogEntry>();
   for (const log of logs) {
-    const key = getEntryKey(log);
+    const key = getBatchKey(log) ?? log.rowId;
     const entry = entries.get(key) ?? {
       id: log.rowId,
       occurredAt: log.occurredAt,

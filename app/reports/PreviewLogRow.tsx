@@ -7,11 +7,11 @@ import { Typography } from '@/components/ui/Typography';
 import { joinDetails } from '@/domain/text';
 import { formatCalendarDate, getCalendarDate, getTimeOfDay } from '@/domain/wallClock';
 import { describeEntryStudents, REPORT_TEXT } from '@/reports/content';
-import type { LogEntry } from '@/reports/logEntries';
+import type { ReportLogEntry } from '@/reports/logEntries';
 import { spacing } from '@/theme/metrics';
 
 interface PreviewLogRowProps {
-  entry: LogEntry;
+  entry: ReportLogEntry;
   showsStudents: boolean;
 }
 
@@ -22,7 +22,7 @@ export function PreviewLogRow({ entry, showsStudents }: PreviewLogRowProps): Rea
     formatCalendarDate(getCalendarDate(occurredAt), 'shortWeekday'),
     getTimeOfDay(occurredAt),
     categoryName,
-    entry.isWholeClass && REPORT_TEXT.wholeClass,
+    entry.isWholeClass && REPORT_TEXT.groupLog,
   ]);
   const names = studentNames.length > 1 ? studentNames.join(', ') : null;
   return (

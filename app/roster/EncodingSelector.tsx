@@ -23,7 +23,10 @@ const NON_ASCII = /[^ -~]/;
 type EncodingOption = (typeof ENCODINGS)[number] & { sample: string };
 
 function listNames(text: string, columnMapping: ColumnMapping): string[] {
-  return parseRoster(text, columnMapping).students.map(formatStudentName);
+  // A row that starts unticked can still be added, so its name counts too.
+  return parseRoster(text, columnMapping).entries.flatMap(({ name, exclusion }) =>
+    name && exclusion !== 'heading' ? [formatStudentName(name)] : [],
+  );
 }
 
 /** Returns null if every name is readable, and no options if decoding is not the cause. */

@@ -4,20 +4,20 @@ import { formatCalendarDate, getCalendarDate, getTimeOfDay } from '@/domain/wall
 
 import { describeEntryStudents, REPORT_TEXT } from '../content';
 import type { ReportSection } from '../loadReport';
-import type { LogEntry } from '../logEntries';
+import type { ReportLogEntry } from '../logEntries';
 import { buildMarkup, joinIsolated, type Content } from './markup';
 import { renderTables, type TableColumn } from './table';
 
 /** A longer note goes under its row. In the note column it could make a row taller than a page. */
 const MAX_COLUMN_NOTE_LENGTH = 140;
 
-interface DatedEntry extends LogEntry {
+interface DatedEntry extends ReportLogEntry {
   dayText: string;
   monthText: string;
 }
 
 /** Formats each date once, however many entries it has. */
-function addDateText(entries: LogEntry[]): DatedEntry[] {
+function addDateText(entries: ReportLogEntry[]): DatedEntry[] {
   const rows = entries.map((entry) => ({ entry, date: getCalendarDate(entry.occurredAt) }));
   return [...groupRows(rows, 'date')].flatMap(([date, dayRows]) => {
     const dayText = formatCalendarDate(date, 'shortWeekday');
@@ -26,22 +26,22 @@ function addDateText(entries: LogEntry[]): DatedEntry[] {
   });
 }
 
-function renderBehaviour({ polarity, behaviourName, isWholeClass }: LogEntry): Content {
+function renderBehaviour({ polarity, behaviourName, isWholeClass }: ReportLogEntry): Content {
   return [
     buildMarkup`<b class="sign ${polarity}">${POLARITY_SIGNS[polarity]}</b><bdi>${behaviourName}</bdi>`,
-    isWholeClass && buildMarkup` <span class="tag">${REPORT_TEXT.wholeClass}</span>`,
+    isWholeClass && buildMarkup` <span class="tag">${REPORT_TEXT.groupLog}</span>`,
   ];
 }
 
-function hasColumnNote({ note }: LogEntry): boolean {
+function hasColumnNote({ note }: ReportLogEntry): boolean {
   return note !== null && note.length <= MAX_COLUMN_NOTE_LENGTH;
 }
 
-function renderNote({ note }: LogEntry): Content {
+function renderNote({ note }: ReportLogEntry): Content {
   return note !== null && buildMarkup`<p class="note-text">${note}</p>`;
 }
 
-function renderStudentNames({ studentNames }: LogEntry): Content {
+function renderStudentNames({ studentNames }: ReportLogEntry): Content {
   return (
     studentNames.length > 1 && buildMarkup`<p class="names">${joinIsolated(studentNames, ', ')}</p>`
   );
@@ -52,18 +52,18 @@ const TIME_COLUMNS: TableColumn<DatedEntry>[] = [
   { heading: 'Time', className: 'time', renderCell: (entry) => getTimeOfDay(entry.occurredAt) },
 ];
 
-const STUDENT_COLUMN: TableColumn<LogEntry> = {
+const STUDENT_COLUMN: TableColumn<ReportLogEntry> = {
   heading: 'Student',
   className: 'student',
   renderCell: (entry) => buildMarkup`<bdi>${describeEntryStudents(entry)}</bdi>`,
 };
 
-const BEHAVIOUR_COLUMNS: TableColumn<LogEntry>[] = [
+const BEHAVIOUR_COLUMNS: TableColumn<ReportLogEntry>[] = [
   { heading: 'Behaviour', className: 'behaviour', renderCell: renderBehaviour },
   { heading: 'Category', className: 'category', renderCell: (entry) => entry.categoryName },
 ];
 
-const NOTE_COLUMN: TableColumn<LogEntry> = {
+const NOTE_COLUMN: TableColumn<ReportLogEntry> = {
   heading: 'Note',
   className: 'note',
   renderCell: (entry) => hasColumnNote(entry) && renderNote(entry),

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { writeLogoFile } from '@/database/logo';
 import { updateSettings } from '@/database/settings';
 import { createFakeBilling } from '@/dev/fakeBilling';
+import { writeLogoFile } from '@/services/logoFiles';
 
 import { press } from '../support/interactions';
 import { LOGO_BASE64 } from '../support/reportSchool';

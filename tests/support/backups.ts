@@ -5,11 +5,11 @@ import { getBackupPath, listBackups } from '@/backup/backupDirectory';
 import { createBackupManager } from '@/backup/backupManager';
 import { readStoredBackup } from '@/backup/readBackup';
 import type { SqlExecutor } from '@/database/connection';
-import { readLogoBase64, writeLogoFile } from '@/database/logo';
 import { selectRows } from '@/database/rows';
 import { getSettings, updateSettings } from '@/database/settings';
 import { RECORD_TABLES } from '@/database/tables';
 import { withSqlFaults } from '@/dev/sqlFaults';
+import { readLogoBase64, writeLogoFile } from '@/services/logoFiles';
 import type { FileStore, PickedDocument } from '@/services/types';
 
 import { createFakeDeviceServices } from './fakeServices';

@@ -1,9 +1,9 @@
 import { refreshEntitlement } from '@/billing/entitlement';
-import { writeLogoFile } from '@/database/logo';
 import { updateSettings } from '@/database/settings';
 import { createFakeBilling } from '@/dev/fakeBilling';
 import { createDateRange } from '@/domain/dateRange';
 import type { ReportRequest } from '@/reports/request';
+import { writeLogoFile } from '@/services/logoFiles';
 
 import { createMemoryFileStore } from './memoryFileStore';
 import { createTestSchool } from './testSchool';
