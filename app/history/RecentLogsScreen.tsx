@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { StateMessage } from '@/components/ui/StateMessage';
 import type { Polarity } from '@/domain/polarity';
-import { useClasses } from '@/queries/classes';
+import { useHomeOverview } from '@/queries/classes';
 
 import type { ScreenProps } from '../navigation';
 import { ClassFilter } from './ClassFilter';
@@ -18,7 +18,7 @@ const TITLE = 'Recent logs';
 const SEARCH_DELAY_MS = 250;
 
 export function RecentLogsScreen({ navigation }: ScreenProps<'RecentLogs'>): ReactNode {
-  const classesQuery = useClasses();
+  const overviewQuery = useHomeOverview();
   const [classId, setClassId] = useState<string>();
   const [polarity, setPolarity] = useState<Polarity | null>(null);
   const [searchText, setSearchText] = useState('');
@@ -50,8 +50,8 @@ export function RecentLogsScreen({ navigation }: ScreenProps<'RecentLogs'>): Rea
     );
 
   return (
-    <QueryScreen title={TITLE} query={classesQuery}>
-      {(classes) => (
+    <QueryScreen title={TITLE} query={overviewQuery}>
+      {(overview) => (
         <Screen title={TITLE} hasOwnList>
           <LogList
             filter={{ classId, polarity, search }}
@@ -59,9 +59,7 @@ export function RecentLogsScreen({ navigation }: ScreenProps<'RecentLogs'>): Rea
             header={
               <>
                 <SearchField value={searchText} onChangeText={setSearchText} />
-                {classes.length > 1 && (
-                  <ClassFilter classes={classes} classId={classId} onChange={setClassId} />
-                )}
+                <ClassFilter overview={overview} classId={classId} onChange={setClassId} />
                 <PolarityFilter value={polarity} onChange={setPolarity} />
               </>
             }

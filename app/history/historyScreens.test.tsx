@@ -33,6 +33,18 @@ describe('Recent Logs', () => {
   const listRowLabels = () =>
     screen.queryAllByLabelText(/, 10:00, /).map(({ props }) => props.accessibilityLabel);
 
+  test('an archived class can be chosen as the filter', async () => {
+    await openRecentLogs(async (app, students) => {
+      await addMixedLogs(app, students);
+      await app.database.execute("UPDATE classes SET archived = 1 WHERE name = '8A'");
+    });
+
+    await press('Archived classes');
+    await press('8A · 2026–27');
+
+    expect(listRowLabels()).toEqual([expect.stringContaining('Zoe Hill')]);
+  });
+
   test('the class and polarity filters combine', async () => {
     await openRecentLogs(addMixedLogs);
 
