@@ -46,7 +46,7 @@ async function openOrReplaceDatabase(
     // A full disk stops an intact database from opening, and would also fail its replacement.
     await assertFreeStorage(files, document);
     await databaseFile.renameWithSuffix(
-      `.replaced-${toCalendarDate(clock.getNow())}-${createId().slice(0, 8)}`,
+      `.replaced-${toCalendarDate(clock.getNow())}-${createId().slice(-8)}`,
     );
     return openDatabase(databaseFile, createId);
   }

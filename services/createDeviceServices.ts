@@ -1,5 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
+import { createTimeOrderedId } from '@/domain/ids';
+
 import { createDatabaseFile } from './databaseFile';
 import { DateTimePicker } from './DateTimePicker';
 import { documentPicker } from './documentPicker';
@@ -18,7 +20,7 @@ export function createDeviceServices(databaseName: string): DeviceServices {
     databaseFile: createDatabaseFile(databaseName),
     clock: { getNow: () => new Date() },
     lifecycle,
-    createId: randomUUID,
+    createId: () => createTimeOrderedId(Date.now(), randomUUID()),
     files: fileStore,
     documentPicker,
     imagePicker,
