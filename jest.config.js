@@ -22,6 +22,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which on two cores means a single worker.
+  maxWorkers: '100%',
   projects: [
     createProject('ios', ['**/*.test.{ts,tsx}']),
     // Screens and services have platform branches; the other modules do not.

@@ -148,5 +148,5 @@ export function LogForm({
 
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  option: { flexGrow: 1, minWidth: '45%' },
+  option: { flexGrow: 1, minWidth: '48%' },
 });
