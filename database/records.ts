@@ -36,13 +36,15 @@ export function hasUserData(executor: SqlExecutor): Promise<boolean> {
   );
 }
 
-/** Scans from the latest log, which is the end nearest to a match. */
+/** Rows are in creation order, so this reads only the logs after `until` and the one before them. */
 export function hasLogCreatedIn(
   executor: SqlExecutor,
   { after, until }: InstantInterval,
 ): Promise<boolean> {
-  const query = 'SELECT 1 FROM logs WHERE createdAt > ? AND createdAt <= ? ORDER BY rowid DESC';
-  return hasRows(executor, query, [after, until]);
+  const query = `
+    SELECT 1 FROM (SELECT createdAt FROM logs WHERE createdAt <= ? ORDER BY rowid DESC LIMIT 1)
+    WHERE createdAt > ?`;
+  return hasRows(executor, query, [until, after]);
 }
 
 /** Includes archived classes and students. */
