@@ -93,8 +93,10 @@ test('loading and error states', async ({ app }) => {
   await app.press(/^7B Science/);
   await expect(app.findText('Couldn’t load this')).toBeVisible();
   await app.captureState('load-error');
+  // Reopens the board, because the automatic backup can refresh it and remove Retry at any time.
+  await app.press('Back');
   await app.setSqlFault({ sqlFragment: 'FROM students', effect: 'hang' });
-  await app.press('Retry');
+  await app.press(/^7B Science/);
   await expect(app.find('progressbar', 'Loading')).toBeVisible();
   await app.captureState('loading');
 });
